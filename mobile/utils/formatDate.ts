@@ -1,0 +1,96 @@
+import { getMonth, getYear, parseAsUtc } from '@/utils/dates';
+import { deviceLocale, uses24HourClock } from '@/utils/region';
+
+// Every function here takes a value without an offset and prints it unshifted. Convert an instant
+// with `toDeviceDate` or `toDeviceDateTime` first.
+
+type DateOptions = { withWeekday?: boolean; withYear?: boolean };
+type NameLength = 'short' | 'long';
+
+const RANGE_SEPARATOR = ' – ';
+
+const clockOptions: Intl.DateTimeFormatOptions =
+  uses24HourClock === null ? {} : { hourCycle: uses24HourClock ? 'h23' : 'h12' };
+
+// Constructing an `Intl.DateTimeFormat` costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = JSON.stringify(options);
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(deviceLocale, { ...options, timeZone: 'UTC' });
+  formatters.set(key, formatter);
+  return formatter;
+}
+
+function formatValue(value: string, options: Intl.DateTimeFormatOptions): string {
+  return getFormatter(options).format(parseAsUtc(value));
+}
+
+function toIntlOptions({ withWeekday, withYear }: DateOptions): Intl.DateTimeFormatOptions {
+  return {
+    month: 'short',
+    day: 'numeric',
+    ...(withWeekday && { weekday: 'short' }),
+    ...(withYear && { year: 'numeric' }),
+  };
+}
+
+/** "Jul 12", "Mon, Jul 12" or "Jul 12, 2027". */
+export function formatDate(date: string, options: DateOptions = {}): string {
+  return formatValue(date, toIntlOptions(options));
+}
+
+/** "Monday, July 12, 2027". */
+export function formatFullDate(date: string): string {
+  return formatValue(date, { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' });
+}
+
+/** "Jul 3 – 7" or "Dec 28 – Jan 3". Hermes has no `Intl.DateTimeFormat.formatRange`. */
+export function formatDateRange(
+  startDate: string,
+  endDate: string,
+  { withYear }: Pick<DateOptions, 'withYear'> = {},
+): string {
+  if (getMonth(startDate) !== getMonth(endDate)) {
+    const spansYears = getYear(startDate) !== getYear(endDate);
+    const startText = formatDate(startDate, { withYear: withYear && spansYears });
+    return startText + RANGE_SEPARATOR + formatDate(endDate, { withYear });
+  }
+
+  const formatter = getFormatter(toIntlOptions({ withYear }));
+  const endParts = formatter.formatToParts(parseAsUtc(endDate));
+  const endDay = endParts.find(({ type }) => type === 'day')?.value;
+  return formatter
+    .formatToParts(parseAsUtc(startDate))
+    .map(({ type, value }) =>
+      type === 'day' && value !== endDay ? value + RANGE_SEPARATOR + endDay : value,
+    )
+    .join('');
+}
+
+/** "July 2027". */
+export function formatMonth(month: string): string {
+  return formatValue(month, { month: 'long', year: 'numeric' });
+}
+
+/** "July" or "Jul". */
+export function formatMonthName(month: string, length: NameLength = 'long'): string {
+  return formatValue(month, { month: length });
+}
+
+/** "Mon" or "Monday". */
+export function formatWeekday(date: string, length: NameLength = 'short'): string {
+  return formatValue(date, { weekday: length });
+}
+
+/** "9:00 PM" or "21:00". */
+export function formatTime(localDateTime: string): string {
+  return formatValue(localDateTime, { hour: 'numeric', minute: '2-digit', ...clockOptions });
+}
+
+/** "Mon, Jul 5, 9:00 AM". */
+export function formatLocalDateTime(localDateTime: string, options: DateOptions = {}): string {
+  const dateText = formatDate(localDateTime, { withWeekday: true, ...options });
+  return `${dateText}, ${formatTime(localDateTime)}`;
+}
