@@ -1,0 +1,14 @@
+package: api
+output: ../internal/api/api.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  # Keeps the schemas of the excluded operations, which are plain Gin routes.
+  skip-prune: true
+  exclude-operation-ids:
+    - openEventStream

@@ -1,0 +1,936 @@
+# Code generated from source/*.yaml by go generate. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Kinstay API
+  version: 1.0.0
+  description: >-
+    A failure is an `Error` with one of these statuses: 401 no session, 403 missing role, 404 absent or in another group, 409 stale edit, 413 too large, 422 rule or validation, 429 rate limit, 503 a service that the server depends on is unavailable.
+security:
+  - bearerAuth: []
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Check that the server can reach its database.
+      security: []
+      responses:
+        '204':
+          description: The server is healthy.
+        default:
+          $ref: '#/components/responses/Failure'
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Read the caller's profile.
+      responses:
+        '200':
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateCurrentUser
+      summary: Change the caller's display name.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [displayName]
+              properties:
+                displayName:
+                  $ref: '#/components/schemas/Name'
+      responses:
+        '200':
+          description: The updated profile.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/members/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+      - $ref: '#/components/parameters/UserId'
+    delete:
+      operationId: removeMember
+      summary: Remove a member (admin) or leave (anyone), cancelling the member's future bookings.
+      responses:
+        '200':
+          description: The member is removed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberRemoval'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/members/{userId}/removal-preview:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+      - $ref: '#/components/parameters/UserId'
+    get:
+      operationId: previewMemberRemoval
+      summary: Answer as `removeMember` would, `last_admin` included, without changing anything.
+      responses:
+        '200':
+          description: What the removal would do.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberRemoval'
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/request:
+    post:
+      operationId: requestSignIn
+      summary: Email a one-time code and link. The answer is the same for known and unknown addresses.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email:
+                  $ref: '#/components/schemas/EmailAddress'
+                inviteToken:
+                  $ref: '#/components/schemas/Token'
+      responses:
+        '204':
+          description: The email was sent.
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/verify:
+    post:
+      operationId: verifySignIn
+      summary: Exchange `email` and `code`, or the emailed link's `token`, for a session.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  $ref: '#/components/schemas/EmailAddress'
+                code:
+                  type: string
+                  maxLength: 100
+                token:
+                  $ref: '#/components/schemas/Token'
+                inviteToken:
+                  $ref: '#/components/schemas/Token'
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/session:
+    delete:
+      operationId: signOut
+      summary: Revoke the caller's session and close its sockets.
+      responses:
+        '204':
+          description: The session is revoked.
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/bookings:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listBookings
+      summary: List confirmed bookings by check-in.
+      description: >-
+        Includes each booking that has a day, its check-out day included, from `from` through `to`. The range is at most two years.
+      parameters:
+        - {name: from, in: query, required: true, schema: {$ref: '#/components/schemas/Date'}}
+        - {name: to, in: query, required: true, schema: {$ref: '#/components/schemas/Date'}}
+      responses:
+        '200':
+          description: The bookings.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Booking'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createBooking
+      summary: Create a booking. Repeating the request with the same `id` returns the first result.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingCreation'
+      responses:
+        '201':
+          description: The confirmed booking.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/booking-quotes:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    post:
+      operationId: quoteBooking
+      summary: Run the checks of a save without storing anything.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingQuoteInput'
+      responses:
+        '200':
+          description: The result of the checks.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingQuote'
+        default:
+          $ref: '#/components/responses/Failure'
+  /bookings/{bookingId}:
+    parameters:
+      - {name: bookingId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    get:
+      operationId: getBooking
+      summary: Read a confirmed or cancelled booking.
+      responses:
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+        default:
+          $ref: '#/components/responses/Failure'
+    put:
+      operationId: updateBooking
+      summary: Replace a booking's details (its owner or an admin). A stale `version` gets 409.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingUpdate'
+      responses:
+        '200':
+          description: The updated booking.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: cancelBooking
+      summary: Cancel a booking (an admin, or its owner through the check-in day).
+      responses:
+        '200':
+          description: The cancelled booking.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups:
+    get:
+      operationId: listGroups
+      summary: List the caller's groups by name.
+      responses:
+        '200':
+          description: The groups.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Group'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createGroup
+      summary: Create a group with the caller as its admin.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupInput'
+      responses:
+        '201':
+          description: The new group.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    patch:
+      operationId: updateGroup
+      summary: Rename a group (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupInput'
+      responses:
+        '200':
+          description: The renamed group.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/members:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listMembers
+      summary: List a group's active members by name.
+      responses:
+        '200':
+          description: The members.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Member'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/members/{userId}/roles:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+      - $ref: '#/components/parameters/UserId'
+    put:
+      operationId: setMemberRoles
+      summary: Replace a member's roles (admin). Demoting the last admin fails with `last_admin`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberRoles'
+      responses:
+        '204':
+          description: The roles are saved.
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/invites:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listInvites
+      summary: List a group's pending invites, newest first (admin).
+      responses:
+        '200':
+          description: The invites.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Invite'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createInvite
+      summary: Email an invite, or create a share link (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteInput'
+      responses:
+        '201':
+          description: The new invite.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+        default:
+          $ref: '#/components/responses/Failure'
+  /invites/{inviteId}:
+    parameters:
+      - {name: inviteId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    delete:
+      operationId: revokeInvite
+      summary: Revoke an invite (admin).
+      responses:
+        '204':
+          description: The invite is revoked.
+        default:
+          $ref: '#/components/responses/Failure'
+  /invite-tokens/{token}:
+    parameters:
+      - $ref: '#/components/parameters/InviteToken'
+    get:
+      operationId: previewInvite
+      summary: Describe an invite without using it. Fails with `invite_expired` or `invite_used`.
+      security: []
+      responses:
+        '200':
+          description: The invite.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePreview'
+        default:
+          $ref: '#/components/responses/Failure'
+  /invite-tokens/{token}/accept:
+    parameters:
+      - $ref: '#/components/parameters/InviteToken'
+    post:
+      operationId: acceptInvite
+      summary: Join the invite's group. An active member keeps their roles.
+      responses:
+        '200':
+          description: The caller is a member.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [groupId]
+                properties:
+                  groupId:
+                    $ref: '#/components/schemas/Id'
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/invites:
+    get:
+      operationId: listReceivedInvites
+      summary: List the pending email invites to the caller's address, one per group.
+      responses:
+        '200':
+          description: The invites.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/InvitePreview'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/properties:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listProperties
+      summary: List a group's properties, archived ones included, oldest first.
+      responses:
+        '200':
+          description: The properties.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Property'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createProperty
+      summary: Add a property (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PropertyInput'
+      responses:
+        '201':
+          description: The new property.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Property'
+        default:
+          $ref: '#/components/responses/Failure'
+  /properties/{propertyId}:
+    parameters:
+      - $ref: '#/components/parameters/PropertyId'
+    put:
+      operationId: updateProperty
+      summary: Replace a property's details (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PropertyInput'
+      responses:
+        '200':
+          description: The updated property.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Property'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteProperty
+      summary: Delete a property without confirmed bookings (admin).
+      responses:
+        '204':
+          description: The property is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /properties/{propertyId}/archived:
+    parameters:
+      - $ref: '#/components/parameters/PropertyId'
+    put:
+      operationId: setPropertyArchived
+      summary: Archive or restore a property (admin). It keeps its bookings and takes no new nights.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [archived]
+              properties:
+                archived:
+                  type: boolean
+      responses:
+        '204':
+          description: The state is saved.
+        default:
+          $ref: '#/components/responses/Failure'
+  /ws:
+    get:
+      operationId: openEventStream
+      summary: Open a WebSocket that carries one JSON `RealtimeEvent` per message.
+      description: >-
+        Events are not replayed. The server closes the socket when the user's memberships change or events may have been lost, so a client reconnects and refetches after every close.
+      security:
+        - queryToken: []
+      responses:
+        '101':
+          description: The socket is open.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RealtimeEvent'
+        default:
+          $ref: '#/components/responses/Failure'
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+    queryToken:
+      type: apiKey
+      in: query
+      name: token
+  responses:
+    Failure:
+      description: The request failed and nothing was stored.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Error'
+  schemas:
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code:
+          type: string
+          description: A stable identifier such as `overlap`.
+        message:
+          type: string
+          description: Text for the user.
+        field:
+          type: string
+          description: The dot-separated path of the request field at fault.
+    Id:
+      type: string
+      format: uuid
+    Name:
+      description: One line of text. The server trims it and collapses white space.
+      type: string
+      maxLength: 100
+      pattern: '[^\p{Z}\p{C}]'
+      x-format-message: This can’t be empty.
+    Date:
+      description: A date on the property's calendar.
+      type: string
+      format: date
+      pattern: '^(19|20|21)\d\d-'
+      x-format-message: Choose a date between 1900 and 2199.
+      x-go-type: civil.Date
+      x-go-type-import:
+        path: cloud.google.com/go/civil
+    LocalDateTime:
+      description: A wall-clock time at the property, without an offset.
+      type: string
+      pattern: '^(19|20|21)\d\d-\d\d-\d\dT\d\d:\d\d$'
+      example: '2027-03-01T09:00'
+      x-format-message: Choose a date and time between 1900 and 2199.
+    MemberRemoval:
+      type: object
+      required: [cancelledBookingCount]
+      properties:
+        cancelledBookingCount:
+          type: integer
+    EmailAddress:
+      description: The server trims and lower-cases it.
+      type: string
+      maxLength: 254
+    Token:
+      description: The secret part of an emailed or shared link.
+      type: string
+      maxLength: 100
+    SignInResult:
+      type: object
+      required: [token, user]
+      description: With an `inviteToken`, either `joinedGroupId` or `inviteError` is present.
+      properties:
+        token:
+          type: string
+          description: The bearer token.
+        user:
+          $ref: '#/components/schemas/User'
+        joinedGroupId:
+          $ref: '#/components/schemas/Id'
+        inviteError:
+          $ref: '#/components/schemas/Error'
+    User:
+      type: object
+      required: [id, email, displayName]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        email:
+          type: string
+        displayName:
+          type: string
+          description: Empty until the user has chosen one.
+    BookingInput:
+      description: >-
+        `userId` is the owner: by default the caller for a new booking, and unchanged for an edit. Only an admin names another member.
+      type: object
+      required: [propertyId, checkIn, checkOut, guests]
+      properties:
+        propertyId:
+          $ref: '#/components/schemas/Id'
+        userId:
+          $ref: '#/components/schemas/Id'
+        checkIn:
+          $ref: '#/components/schemas/Date'
+        checkOut:
+          $ref: '#/components/schemas/Date'
+        guests:
+          type: integer
+          minimum: 1
+          maximum: 99
+        note:
+          type: string
+          maxLength: 500
+    BookingCreation:
+      allOf:
+        - $ref: '#/components/schemas/BookingInput'
+        - type: object
+          required: [id]
+          properties:
+            id: {$ref: '#/components/schemas/Id'}
+    BookingUpdate:
+      allOf:
+        - $ref: '#/components/schemas/BookingInput'
+        - type: object
+          required: [version]
+          properties:
+            version: {type: integer, description: The version that the edit started from.}
+    BookingQuoteInput:
+      description: '`bookingId` makes it the quote for an edit of that booking.'
+      allOf:
+        - $ref: '#/components/schemas/BookingInput'
+        - type: object
+          properties:
+            bookingId: {$ref: '#/components/schemas/Id'}
+    BookingQuote:
+      description: '`violation` is the 422 error that a save would get.'
+      type: object
+      properties:
+        violation:
+          $ref: '#/components/schemas/Error'
+    Booking:
+      type: object
+      required: [id, propertyId, userId, userDisplayName, checkIn, checkOut, guests, note, status, version]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        propertyId:
+          $ref: '#/components/schemas/Id'
+        userId:
+          $ref: '#/components/schemas/Id'
+        userDisplayName:
+          type: string
+        checkIn:
+          $ref: '#/components/schemas/Date'
+        checkOut:
+          $ref: '#/components/schemas/Date'
+        guests:
+          type: integer
+        note:
+          type: string
+        status:
+          type: string
+          enum: [confirmed, cancelled]
+        version:
+          type: integer
+          description: Increases with every change.
+    Role:
+      type: string
+      enum: [admin, propertyAdmin, financialAdmin]
+    GroupInput:
+      type: object
+      required: [name]
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+    Group:
+      description: A group with the caller's own roles in it.
+      type: object
+      required: [id, name, roles, propertyAdminOf]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        roles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+        propertyAdminOf:
+          type: array
+          items:
+            $ref: '#/components/schemas/Id'
+    MemberRoles:
+      description: The `propertyAdmin` role needs at least one property in `propertyAdminOf`.
+      type: object
+      required: [roles, propertyAdminOf]
+      properties:
+        roles:
+          type: array
+          maxItems: 3
+          items:
+            $ref: '#/components/schemas/Role'
+        propertyAdminOf:
+          type: array
+          maxItems: 100
+          items:
+            $ref: '#/components/schemas/Id'
+    Member:
+      type: object
+      required: [userId, displayName, email, roles, propertyAdminOf]
+      properties:
+        userId:
+          $ref: '#/components/schemas/Id'
+        displayName:
+          type: string
+        email:
+          type: string
+        roles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+        propertyAdminOf:
+          type: array
+          items:
+            $ref: '#/components/schemas/Id'
+    InviteKind:
+      type: string
+      enum: [email, link]
+    InviteInput:
+      description: The `email` kind needs `email`.
+      type: object
+      required: [kind]
+      properties:
+        kind:
+          $ref: '#/components/schemas/InviteKind'
+        email:
+          $ref: '#/components/schemas/EmailAddress'
+        expiresInDays:
+          type: integer
+          minimum: 1
+          maximum: 30
+          description: 7 when absent.
+    Invite:
+      type: object
+      required: [id, kind, token, url, expiresAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        kind:
+          $ref: '#/components/schemas/InviteKind'
+        email:
+          type: string
+        token:
+          type: string
+        url:
+          type: string
+          description: 'The app address followed by `/invite/{token}`.'
+        expiresAt:
+          type: string
+          format: date-time
+    InvitePreview:
+      type: object
+      required: [token, groupName, inviterName]
+      properties:
+        token:
+          type: string
+        groupName:
+          type: string
+        inviterName:
+          type: string
+        email:
+          type: string
+          description: The only address that can accept an email invite.
+    PropertyInput:
+      description: '`latitude` and `longitude` are both present or both absent.'
+      type: object
+      required: [name, color, timezone]
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        color:
+          type: string
+          pattern: '^#[0-9a-fA-F]{6}$'
+          x-format-message: Choose a colour.
+        timezone:
+          type: string
+          maxLength: 100
+          description: An IANA time zone name.
+        latitude:
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+        longitude:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+    Property:
+      type: object
+      required: [id, groupId, name, color, timezone, currentDate, archived, hasBookings]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        groupId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        color:
+          type: string
+        timezone:
+          type: string
+        latitude:
+          type: number
+          format: double
+        longitude:
+          type: number
+          format: double
+        currentDate:
+          $ref: '#/components/schemas/Date'
+        archived:
+          type: boolean
+        hasBookings:
+          type: boolean
+          description: True when it can be archived but not deleted.
+    RealtimeEventType:
+      type: string
+      enum:
+        - booking.created
+        - booking.updated
+        - booking.cancelled
+        - group.updated
+        - member.updated
+        - property.updated
+    RealtimeEvent:
+      type: object
+      required: [type, groupId]
+      properties:
+        type:
+          $ref: '#/components/schemas/RealtimeEventType'
+        groupId:
+          $ref: '#/components/schemas/Id'
+        bookingId:
+          $ref: '#/components/schemas/Id'
+  parameters:
+    GroupId:
+      name: groupId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'
+    UserId:
+      name: userId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'
+    InviteToken:
+      name: token
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Token'
+    PropertyId:
+      name: propertyId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'

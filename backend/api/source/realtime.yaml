@@ -1,0 +1,37 @@
+paths:
+  /ws:
+    get:
+      operationId: openEventStream
+      summary: Open a WebSocket that carries one JSON `RealtimeEvent` per message.
+      description: >-
+        Events are not replayed. The server closes the socket when the user's memberships change or
+        events may have been lost, so a client reconnects and refetches after every close.
+      security:
+        - queryToken: []
+      responses:
+        '101':
+          description: The socket is open.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RealtimeEvent' }
+        default: { $ref: '#/components/responses/Failure' }
+components:
+  securitySchemes:
+    queryToken: { type: apiKey, in: query, name: token }
+  schemas:
+    RealtimeEventType:
+      type: string
+      enum:
+        - booking.created
+        - booking.updated
+        - booking.cancelled
+        - group.updated
+        - member.updated
+        - property.updated
+    RealtimeEvent:
+      type: object
+      required: [type, groupId]
+      properties:
+        type: { $ref: '#/components/schemas/RealtimeEventType' }
+        groupId: { $ref: '#/components/schemas/Id' }
+        bookingId: { $ref: '#/components/schemas/Id' }
