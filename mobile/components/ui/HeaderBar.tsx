@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { centeredColumn, sizes, spacing, useTheme } from '@/theme';
+
+type HeaderBarProps = { left: ReactNode; center: ReactNode; right: ReactNode };
+
+/** The top bar's surface and three slots, below the status bar. */
+export function HeaderBar({ left, center, right }: HeaderBarProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingTop: insets.top, backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <View style={styles.row}>
+        <View style={styles.side}>{left}</View>
+        <View style={styles.center}>{center}</View>
+        <View style={[styles.side, styles.right]}>{right}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
+  row: { ...centeredColumn, maxWidth: sizes.wideContentWidth, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.header, paddingHorizontal: 6 },
+  // Equal bases center the middle slot. The left side holds one control, so it can shrink.
+  side: { flexGrow: 1, flexShrink: 100, flexBasis: 2 * sizes.touchTarget, minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  center: { flexShrink: 1 },
+  right: { flexShrink: 0, justifyContent: 'flex-end' },
+});

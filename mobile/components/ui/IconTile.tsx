@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getTintColor, radius, useTheme } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+
+type IconTileProps = {
+  icon: IconName;
+  /** A theme or property color. Defaults to the primary color. */
+  color?: string;
+  size?: number;
+};
+
+/** An icon on a rounded square in a tint of its color. */
+export function IconTile({ icon, color, size = 40 }: IconTileProps) {
+  const { colors } = useTheme();
+  const iconColor = color ?? colors.primary;
+  return (
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: getTintColor(iconColor) }]}>
+      <Icon name={icon} size={size / 2} color={iconColor} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+});

@@ -1,0 +1,45 @@
+import { createContext, use, useId, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useTheme } from '@/theme';
+
+import { useModalQueue } from './useModalQueue';
+
+const ParentIdContext = createContext<string | null>(null);
+
+type OverlayProps = {
+  isOpen: boolean;
+  position: 'bottom' | 'center';
+  onClose: () => void;
+  onClosed?: () => void;
+  children: ReactNode;
+};
+
+/** The modal and backdrop under every sheet and dialog. */
+export function Overlay({ isOpen, position, onClose, onClosed, children }: OverlayProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const id = useId();
+  const parentId = use(ParentIdContext);
+  const { isVisible, handleDismiss } = useModalQueue({ id, parentId, isOpen, onClosed });
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" visible={isVisible} onRequestClose={onClose} onDismiss={handleDismiss}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <View style={[styles.frame, styles[position], { paddingTop: insets.top + spacing.xl }]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+          <ParentIdContext value={id}>{children}</ParentIdContext>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  frame: { flex: 1, alignItems: 'center' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center', padding: spacing.xl },
+});

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+
+type QueueEntry = { id: string; parentId: string | null };
+
+const useQueueStore = create<{ entries: QueueEntry[] }>(() => ({ entries: [] }));
+
+function addEntry(entry: QueueEntry) {
+  useQueueStore.setState(({ entries }) => ({ entries: [...entries, entry] }));
+}
+
+function removeEntry(id: string) {
+  useQueueStore.setState(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) }));
+}
+
+type ModalQueueOptions = QueueEntry & { isOpen: boolean; onClosed?: () => void };
+
+/**
+ * Orders modals as iOS requires, on every platform. A view controller presents one modal at a
+ * time, so a modal waits until its sibling is dismissed, and a parent stays until its child is.
+ */
+export function useModalQueue({ id, parentId, isOpen, onClosed }: ModalQueueOptions) {
+  const queueIndex = useQueueStore(({ entries }) =>
+    entries.filter((entry) => entry.parentId === parentId).findIndex((entry) => entry.id === id),
+  );
+  const hasChild = useQueueStore(({ entries }) => entries.some((entry) => entry.parentId === id));
+  const isQueued = queueIndex >= 0;
+  const isPresented = queueIndex === 0;
+  const isClosing = isQueued && !isOpen && !hasChild;
+
+  function handleDismiss() {
+    removeEntry(id);
+    onClosed?.();
+  }
+
+  useEffect(() => {
+    if (isOpen && !isQueued) addEntry({ id, parentId });
+  }, [id, parentId, isOpen, isQueued]);
+
+  useEffect(() => {
+    // Modal calls onDismiss neither on Android nor for a modal that was never presented.
+    if (isClosing && (Platform.OS === 'android' || !isPresented)) handleDismiss();
+  });
+
+  useEffect(() => () => removeEntry(id), [id]);
+
+  return { isVisible: isPresented && !isClosing, handleDismiss };
+}

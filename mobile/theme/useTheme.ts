@@ -1,0 +1,18 @@
+import { useColorScheme } from 'react-native';
+
+import { usePreferencesStore } from '@/stores/preferences';
+
+import { darkColors, lightColors, type Colors } from './colors';
+
+type Theme = { scheme: 'light' | 'dark'; colors: Colors };
+
+const lightTheme: Theme = { scheme: 'light', colors: lightColors };
+const darkTheme: Theme = { scheme: 'dark', colors: darkColors };
+
+/** Returns the theme that the user selected, which by default follows the system. */
+export function useTheme(): Theme {
+  const systemScheme = useColorScheme();
+  const themeMode = usePreferencesStore((state) => state.themeMode);
+  const scheme = themeMode === 'system' ? systemScheme : themeMode;
+  return scheme === 'dark' ? darkTheme : lightTheme;
+}
