@@ -42,7 +42,9 @@ export function ActionSheet({ isOpen, title, actions, onClose }: ActionSheetProp
         {actions.map((action) => (
           <Touchable key={action.label} onPress={() => selectAction(action)} style={styles.action}>
             <Icon name={action.icon} size={22} tone={action.isDestructive ? 'danger' : 'muted'} />
-            <Text tone={action.isDestructive ? 'danger' : 'default'} style={styles.label}>{action.label}</Text>
+            <Text tone={action.isDestructive ? 'danger' : 'default'} style={styles.label}>
+              {action.label}
+            </Text>
           </Touchable>
         ))}
       </View>

@@ -11,8 +11,16 @@ type AvatarProps = { name: string; size?: number };
 export function Avatar({ name, size = 36 }: AvatarProps) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: colors.primaryTint }]}>
-      <Text bold tone="primary" allowFontScaling={false} style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}>
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors.primaryTint }]}
+    >
+      <Text
+        bold
+        tone="primary"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
+      >
         {getInitials(name)}
       </Text>
     </View>
@@ -20,5 +28,10 @@ export function Avatar({ name, size = 36 }: AvatarProps) {
 }
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, overflow: 'hidden' },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    overflow: 'hidden',
+  },
 });

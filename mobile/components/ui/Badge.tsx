@@ -11,11 +11,18 @@ export function Badge({ label, tone = 'primary' }: BadgeProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: getToneColors(colors, tone).background }]}>
-      <Text bold variant="caption" tone={tone} numberOfLines={1}>{label}</Text>
+      <Text bold variant="caption" tone={tone} numberOfLines={1}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radius.chip },
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.chip,
+  },
 });

@@ -29,13 +29,26 @@ export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], actio
   return (
     <View style={[styles.banner, { backgroundColor: background, borderColor: foreground }]}>
       <Icon name={icon} size={22} color={foreground} />
-      <View accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.text}>
-        <Text bold variant="label">{title}</Text>
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : 'status'}
+        aria-live="polite"
+        style={styles.text}
+      >
+        <Text bold variant="label">
+          {title}
+        </Text>
         {message ? <Text variant="label">{message}</Text> : null}
       </View>
       {action && (
-        <Touchable aria-label={action.accessibilityLabel} onPress={() => action.onPress()} style={styles.action}>
-          <Text bold variant="label" color={foreground}>{action.label}</Text>
+        <Touchable
+          aria-label={action.accessibilityLabel}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
+          <Text bold variant="label" color={foreground}>
+            {action.label}
+          </Text>
         </Touchable>
       )}
     </View>
@@ -43,7 +56,19 @@ export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], actio
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14, borderRadius: radius.card, borderWidth: 1 },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
   text: { flex: 1, paddingVertical: spacing.md },
-  action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

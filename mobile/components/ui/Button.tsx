@@ -25,7 +25,16 @@ type ButtonProps = {
 export type ButtonAction = Pick<ButtonProps, 'label' | 'onPress' | 'accessibilityLabel'>;
 
 /** A labelled button that shows progress and ignores presses until it has finished. */
-export function Button({ label, onPress, variant = 'primary', icon, isLoading = false, disabled, accessibilityLabel = label, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  disabled,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps) {
   const { colors } = useTheme();
   const { isPending, runAction } = usePendingAction(onPress);
   const { color, ...boxColors } = getVariantColors(colors, variant);
@@ -58,11 +67,19 @@ export function Button({ label, onPress, variant = 'primary', icon, isLoading = 
 function getVariantColors(colors: Colors, variant: ButtonVariant) {
   switch (variant) {
     case 'primary':
-      return { color: colors.onPrimary, backgroundColor: colors.primary, borderColor: colors.primary };
+      return {
+        color: colors.onPrimary,
+        backgroundColor: colors.primary,
+        borderColor: colors.primary,
+      };
     case 'secondary':
       return { color: colors.primary, backgroundColor: colors.surface, borderColor: colors.border };
     case 'danger':
-      return { color: colors.danger, backgroundColor: colors.dangerTint, borderColor: colors.danger };
+      return {
+        color: colors.danger,
+        backgroundColor: colors.dangerTint,
+        borderColor: colors.danger,
+      };
     case 'link':
       return { color: colors.primary };
   }

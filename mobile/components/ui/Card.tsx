@@ -19,7 +19,11 @@ export function Card({ children, edgeColor, onPress, accessibilityLabel, style }
   const { colors } = useTheme();
   const cardStyle = [
     styles.card,
-    { backgroundColor: colors.surface, borderColor: colors.border, boxShadow: `0 1px 3px ${colors.shadow}` },
+    {
+      backgroundColor: colors.surface,
+      borderColor: colors.border,
+      boxShadow: `0 1px 3px ${colors.shadow}`,
+    },
     edgeColor !== undefined && [styles.edge, { borderLeftColor: edgeColor }],
     style,
   ];

@@ -21,7 +21,13 @@ export function Chip({ label, isSelected, onPress, color, role = 'checkbox' }: C
   const fillColor = color ?? colors.primary;
   const selectedTextColor = color ? colors.onProperty : colors.onPrimary;
   return (
-    <Touchable role={role} aria-label={label} aria-checked={isSelected} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       <View
         style={[
           styles.pill,
@@ -31,7 +37,13 @@ export function Chip({ label, isSelected, onPress, color, role = 'checkbox' }: C
         ]}
       >
         {isSelected && <Icon name="checkmark" size={14} color={selectedTextColor} />}
-        <Text bold variant="label" numberOfLines={1} color={isSelected ? selectedTextColor : colors.text} style={styles.label}>
+        <Text
+          bold
+          variant="label"
+          numberOfLines={1}
+          color={isSelected ? selectedTextColor : colors.text}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -41,6 +53,14 @@ export function Chip({ label, isSelected, onPress, color, role = 'checkbox' }: C
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, maxWidth: 240, justifyContent: 'center' },
-  pill: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radius.chip, borderWidth: 1 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radius.chip,
+    borderWidth: 1,
+  },
   label: { flexShrink: 1, fontSize: 13 },
 });

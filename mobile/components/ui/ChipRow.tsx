@@ -11,7 +11,12 @@ type ChipRowProps = { children: ReactNode; action?: ButtonAction };
 export function ChipRow({ children, action }: ChipRowProps) {
   return (
     <View style={styles.row}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
         {children}
       </ScrollView>
       {action && <Button variant="link" style={styles.action} {...action} />}

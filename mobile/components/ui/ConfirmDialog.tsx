@@ -24,7 +24,16 @@ type ConfirmDialogProps = {
 };
 
 /** A centered dialog that asks before an action, and shows its progress and failure. */
-export function ConfirmDialog({ isOpen, title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive = true, onConfirm, onClose }: ConfirmDialogProps) {
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = true,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps) {
   const { colors } = useTheme();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { isPending, runAction } = usePendingAction(async () => {
@@ -42,15 +51,40 @@ export function ConfirmDialog({ isOpen, title, message, confirmLabel, cancelLabe
   }
 
   return (
-    <Overlay isOpen={isOpen} position="center" onClose={handleCancel} onClosed={() => setErrorMessage(null)}>
-      <View onAccessibilityEscape={handleCancel} style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}>
-        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" variant="section">{title}</Text>
+    <Overlay
+      isOpen={isOpen}
+      position="center"
+      onClose={handleCancel}
+      onClosed={() => setErrorMessage(null)}
+    >
+      <View
+        onAccessibilityEscape={handleCancel}
+        style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="section">
+            {title}
+          </Text>
           <Text tone="muted">{message}</Text>
           {errorMessage !== null && <Banner tone="danger" title={errorMessage} />}
           <View style={styles.buttons}>
-            <Button variant="secondary" label={cancelLabel} disabled={isPending} onPress={handleCancel} style={styles.button} />
-            <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={runAction} style={styles.button} />
+            <Button
+              variant="secondary"
+              label={cancelLabel}
+              disabled={isPending}
+              onPress={handleCancel}
+              style={styles.button}
+            />
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={runAction}
+              style={styles.button}
+            />
           </View>
         </ScrollView>
       </View>
@@ -59,8 +93,19 @@ export function ConfirmDialog({ isOpen, title, message, confirmLabel, cancelLabe
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '100%', maxWidth: sizes.dialogWidth, flexShrink: 1, borderRadius: radius.dialog, borderWidth: 1 },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    flexShrink: 1,
+    borderRadius: radius.dialog,
+    borderWidth: 1,
+  },
   content: { gap: spacing.md, padding: spacing.xl },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md, marginTop: spacing.sm },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: spacing.md,
+    marginTop: spacing.sm,
+  },
   button: { flexGrow: 1, minWidth: 104, maxWidth: '100%' },
 });

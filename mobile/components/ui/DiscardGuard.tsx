@@ -14,5 +14,11 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
-  return <DiscardDialog isOpen={blockedAction !== null} onConfirm={dispatchBlockedAction} onClose={() => setBlockedAction(null)} />;
+  return (
+    <DiscardDialog
+      isOpen={blockedAction !== null}
+      onConfirm={dispatchBlockedAction}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
 }

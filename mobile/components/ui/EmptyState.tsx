@@ -20,8 +20,14 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
     <View style={styles.container}>
       <IconTile icon={icon} size={56} />
       <View style={styles.text}>
-        <Text bold style={styles.centered}>{title}</Text>
-        {message ? <Text variant="label" tone="muted" style={styles.centered}>{message}</Text> : null}
+        <Text bold style={styles.centered}>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="label" tone="muted" style={styles.centered}>
+            {message}
+          </Text>
+        ) : null}
       </View>
       {action && <Button style={styles.action} {...action} />}
     </View>
@@ -29,7 +35,13 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
   text: { gap: spacing.xs, width: '100%', maxWidth: 320 },
   centered: { textAlign: 'center' },
   action: { minWidth: 160 },

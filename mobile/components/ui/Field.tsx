@@ -16,10 +16,20 @@ export type FieldProps = {
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
     <View style={styles.field}>
-      <Text bold variant="label">{label}</Text>
+      <Text bold variant="label">
+        {label}
+      </Text>
       {children}
-      {error ? <Text role="alert" aria-live="polite" variant="label" tone="danger">{error}</Text> : null}
-      {hint && !error ? <Text variant="label" tone="muted">{hint}</Text> : null}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="label" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="label" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -27,10 +37,19 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 /** Returns the style of the outlined box that text and select fields share. */
 export function useInputStyle(error: string | undefined) {
   const { colors } = useTheme();
-  return [styles.input, { backgroundColor: colors.surface, borderColor: error ? colors.danger : colors.inputBorder }];
+  return [
+    styles.input,
+    { backgroundColor: colors.surface, borderColor: error ? colors.danger : colors.inputBorder },
+  ];
 }
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  input: { minHeight: sizes.control, paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radius.control, borderWidth: 1 },
+  input: {
+    minHeight: sizes.control,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
 });

@@ -15,13 +15,25 @@ type FieldButtonProps = FieldProps & {
 };
 
 /** A field that shows its value and opens a picker when pressed. */
-export function FieldButton({ valueText, placeholder = 'Choose', icon = 'chevron-down', onPress, ...fieldProps }: FieldButtonProps) {
+export function FieldButton({
+  valueText,
+  placeholder = 'Choose',
+  icon = 'chevron-down',
+  onPress,
+  ...fieldProps
+}: FieldButtonProps) {
   const inputStyle = useInputStyle(fieldProps.error);
   const text = valueText ?? placeholder;
   return (
     <Field {...fieldProps}>
-      <Touchable aria-label={`${fieldProps.label}: ${text}`} onPress={() => onPress()} style={[inputStyle, styles.button]}>
-        <Text tone={valueText ? 'default' : 'muted'} numberOfLines={1} style={styles.value}>{text}</Text>
+      <Touchable
+        aria-label={`${fieldProps.label}: ${text}`}
+        onPress={() => onPress()}
+        style={[inputStyle, styles.button]}
+      >
+        <Text tone={valueText ? 'default' : 'muted'} numberOfLines={1} style={styles.value}>
+          {text}
+        </Text>
         <Icon name={icon} size={18} tone="muted" />
       </Touchable>
     </Field>

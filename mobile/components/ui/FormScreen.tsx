@@ -27,20 +27,45 @@ type FormScreenProps<Values extends FieldValues> = {
 };
 
 /** A full-screen form with its Save button above the keyboard. It asks before discarding edits. */
-export function FormScreen<Values extends FieldValues>({ title, form, onSubmit, submitLabel = 'Save', isSubmitDisabled, summary, fallbackHref, headerAction, children }: FormScreenProps<Values>) {
+export function FormScreen<Values extends FieldValues>({
+  title,
+  form,
+  onSubmit,
+  submitLabel = 'Save',
+  isSubmitDisabled,
+  summary,
+  fallbackHref,
+  headerAction,
+  children,
+}: FormScreenProps<Values>) {
   const submitForm = useFormSubmit(form, onSubmit);
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
+    control: form.control,
+  });
 
   return (
     <Screen
-      header={<ScreenHeader variant="close" title={title} fallbackHref={fallbackHref} action={headerAction} />}
+      header={
+        <ScreenHeader
+          variant="close"
+          title={title}
+          fallbackHref={fallbackHref}
+          action={headerAction}
+        />
+      }
       contentStyle={styles.content}
       footer={
         <>
           {errors.root?.message ? <Banner tone="danger" title={errors.root.message} /> : null}
           <View style={styles.footerRow}>
             {summary ? <View style={styles.fill}>{summary}</View> : null}
-            <Button label={submitLabel} onPress={submitForm} isLoading={isSubmitting} disabled={isSubmitDisabled} style={summary ? styles.compactButton : styles.fill} />
+            <Button
+              label={submitLabel}
+              onPress={submitForm}
+              isLoading={isSubmitting}
+              disabled={isSubmitDisabled}
+              style={summary ? styles.compactButton : styles.fill}
+            />
           </View>
         </>
       }

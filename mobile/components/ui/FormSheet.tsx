@@ -20,7 +20,15 @@ type FormSheetProps<Values extends FieldValues> = {
 };
 
 /** A short form in a sheet. It asks before discarding edits, and resets `form` once closed. */
-export function FormSheet<Values extends FieldValues>({ isOpen, title, form, onSubmit, submitLabel = 'Save', onClose, children }: FormSheetProps<Values>) {
+export function FormSheet<Values extends FieldValues>({
+  isOpen,
+  title,
+  form,
+  onSubmit,
+  submitLabel = 'Save',
+  onClose,
+  children,
+}: FormSheetProps<Values>) {
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const submitForm = useFormSubmit(form, async (values) => {
@@ -51,7 +59,11 @@ export function FormSheet<Values extends FieldValues>({ isOpen, title, form, onS
       }
     >
       {children}
-      <DiscardDialog isOpen={isDiscardOpen} onConfirm={onClose} onClose={() => setIsDiscardOpen(false)} />
+      <DiscardDialog
+        isOpen={isDiscardOpen}
+        onConfirm={onClose}
+        onClose={() => setIsDiscardOpen(false)}
+      />
     </Sheet>
   );
 }

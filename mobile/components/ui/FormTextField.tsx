@@ -1,8 +1,17 @@
-import { Controller, type Control, type FieldPath, type FieldValues, type UseControllerProps } from 'react-hook-form';
+import {
+  Controller,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 
-type FormTextFieldProps<Values extends FieldValues> = Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> & {
+type FormTextFieldProps<Values extends FieldValues> = Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+> & {
   control: Control<Values>;
   name: FieldPath<Values>;
   /** For text that the app has to parse before sending it. The server validates the rest. */
@@ -10,14 +19,26 @@ type FormTextFieldProps<Values extends FieldValues> = Omit<TextFieldProps, 'valu
 };
 
 /** A `TextField` bound to the react-hook-form field `name`. */
-export function FormTextField<Values extends FieldValues>({ control, name, rules, ...props }: FormTextFieldProps<Values>) {
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  rules,
+  ...props
+}: FormTextFieldProps<Values>) {
   return (
     <Controller
       control={control}
       name={name}
       rules={rules}
       render={({ field, fieldState }) => (
-        <TextField ref={field.ref} value={field.value} onChangeText={field.onChange} onBlur={field.onBlur} error={fieldState.error?.message} {...props} />
+        <TextField
+          ref={field.ref}
+          value={field.value}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          error={fieldState.error?.message}
+          {...props}
+        />
       )}
     />
   );

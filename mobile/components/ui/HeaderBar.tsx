@@ -11,7 +11,12 @@ export function HeaderBar({ left, center, right }: HeaderBarProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingTop: insets.top, backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: insets.top, backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
       <View style={styles.row}>
         <View style={styles.side}>{left}</View>
         <View style={styles.center}>{center}</View>
@@ -23,9 +28,24 @@ export function HeaderBar({ left, center, right }: HeaderBarProps) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
-  row: { ...centeredColumn, maxWidth: sizes.wideContentWidth, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.header, paddingHorizontal: 6 },
+  row: {
+    ...centeredColumn,
+    maxWidth: sizes.wideContentWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.header,
+    paddingHorizontal: 6,
+  },
   // Equal bases center the middle slot. The left side holds one control, so it can shrink.
-  side: { flexGrow: 1, flexShrink: 100, flexBasis: 2 * sizes.touchTarget, minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  side: {
+    flexGrow: 1,
+    flexShrink: 100,
+    flexBasis: 2 * sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   center: { flexShrink: 1 },
   right: { flexShrink: 0, justifyContent: 'flex-end' },
 });

@@ -16,6 +16,11 @@ type IconProps = {
 export function Icon({ name, size = 20, tone = 'default', color }: IconProps) {
   const { colors } = useTheme();
   return (
-    <Ionicons aria-hidden name={name} size={size} color={color ?? getToneColors(colors, tone).foreground} />
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? getToneColors(colors, tone).foreground}
+    />
   );
 }

@@ -18,11 +18,24 @@ type IconButtonProps = {
 };
 
 /** A button that shows only an icon, plain or on a circle. */
-export function IconButton({ icon, label, onPress, variant = 'plain', tone = 'primary', iconSize = variant === 'tinted' ? 18 : 24, disabled }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  tone = 'primary',
+  iconSize = variant === 'tinted' ? 18 : 24,
+  disabled,
+}: IconButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = getToneColors(colors, tone);
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       <View
         style={[
           styles.circle,
@@ -30,14 +43,29 @@ export function IconButton({ icon, label, onPress, variant = 'plain', tone = 'pr
           variant === 'tinted' && { backgroundColor: background },
         ]}
       >
-        <Icon name={icon} size={iconSize} color={variant === 'filled' ? colors.onPrimary : foreground} />
+        <Icon
+          name={icon}
+          size={iconSize}
+          color={variant === 'filled' ? colors.onPrimary : foreground}
+        />
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  circle: { width: 36, height: 36, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  circle: {
+    width: 36,
+    height: 36,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   filled: { width: 40, height: 40 },
 });

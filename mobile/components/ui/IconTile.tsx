@@ -16,7 +16,9 @@ export function IconTile({ icon, color, size = 40 }: IconTileProps) {
   const { colors } = useTheme();
   const iconColor = color ?? colors.primary;
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: getTintColor(iconColor) }]}>
+    <View
+      style={[styles.tile, { width: size, height: size, backgroundColor: getTintColor(iconColor) }]}
+    >
       <Icon name={icon} size={size / 2} color={iconColor} />
     </View>
   );

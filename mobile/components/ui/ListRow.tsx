@@ -22,14 +22,29 @@ type ListRowProps = {
 };
 
 /** A title and subtitle between leading and trailing content. Its container pads the sides. */
-export function ListRow({ title, subtitle, leading, trailing, control, children, onPress, accessibilityLabel }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  control,
+  children,
+  onPress,
+  accessibilityLabel,
+}: ListRowProps) {
   const hasChevron = onPress !== undefined && trailing === undefined && !control;
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text bold numberOfLines={2}>{title}</Text>
-        {subtitle ? <Text variant="label" tone="muted">{subtitle}</Text> : null}
+        <Text bold numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
       </View>
       {trailing}
@@ -44,7 +59,9 @@ export function ListRow({ title, subtitle, leading, trailing, control, children,
           {content}
         </Touchable>
       ) : (
-        <View aria-label={accessibilityLabel} style={styles.content}>{content}</View>
+        <View aria-label={accessibilityLabel} style={styles.content}>
+          {content}
+        </View>
       )}
       {control}
     </View>
@@ -53,6 +70,13 @@ export function ListRow({ title, subtitle, leading, trailing, control, children,
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.control, paddingVertical: 11 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingVertical: 11,
+  },
   text: { flex: 1 },
 });

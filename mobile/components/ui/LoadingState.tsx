@@ -5,7 +5,15 @@ import { spacing, useTheme } from '@/theme';
 /** A centered spinner in place of content that is loading. */
 export function LoadingState() {
   const { colors } = useTheme();
-  return <ActivityIndicator accessible aria-label="Loading" size="large" color={colors.primary} style={styles.spinner} />;
+  return (
+    <ActivityIndicator
+      accessible
+      aria-label="Loading"
+      size="large"
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -12,13 +12,25 @@ export function OfflineNotice() {
   const isOnline = useIsOnline();
   if (isOnline) return null;
   return (
-    <View role="status" aria-live="polite" style={[styles.notice, { backgroundColor: colors.warningTint }]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors.warningTint }]}
+    >
       <Icon name="cloud-offline-outline" size={16} tone="warning" />
-      <Text bold variant="caption" tone="warning">You are offline</Text>
+      <Text bold variant="caption" tone="warning">
+        You are offline
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: 6 },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: 6,
+  },
 });

@@ -19,11 +19,23 @@ type OptionRowProps = {
 };
 
 /** A list row that acts as a radio button or a checkbox. */
-export function OptionRow({ label, description, leading, role = 'radio', isSelected, onPress }: OptionRowProps) {
+export function OptionRow({
+  label,
+  description,
+  leading,
+  role = 'radio',
+  isSelected,
+  onPress,
+}: OptionRowProps) {
   const icon = isSelected ? ICONS[role].selected : ICONS[role].unselected;
   return (
     <Touchable role={role} aria-checked={isSelected} onPress={() => onPress()}>
-      <ListRow title={label} subtitle={description} leading={leading} trailing={<Icon name={icon} size={24} tone={isSelected ? 'primary' : 'muted'} />} />
+      <ListRow
+        title={label}
+        subtitle={description}
+        leading={leading}
+        trailing={<Icon name={icon} size={24} tone={isSelected ? 'primary' : 'muted'} />}
+      />
     </Touchable>
   );
 }

@@ -31,7 +31,12 @@ type OptionSheetProps<Value> = {
 };
 
 /** A sheet that selects one option and closes. A long list is searchable and virtualized. */
-export function OptionSheet<Value extends string | number>({ options, value, onSelect, ...sheetProps }: OptionSheetProps<Value>) {
+export function OptionSheet<Value extends string | number>({
+  options,
+  value,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>) {
   const [searchText, setSearchText] = useState('');
 
   function renderOption(option: Option<Value>) {
@@ -60,7 +65,14 @@ export function OptionSheet<Value extends string | number>({ options, value, onS
 
   return (
     <Sheet scrollable={false} onClosed={() => setSearchText('')} {...sheetProps}>
-      <TextField label="Search" value={searchText} onChangeText={setSearchText} inputMode="search" autoCorrect={false} clearButtonMode="while-editing" />
+      <TextField
+        label="Search"
+        value={searchText}
+        onChangeText={setSearchText}
+        inputMode="search"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+      />
       <FlatList
         role="radiogroup"
         data={searchText ? filterOptions(options, searchText) : options}
@@ -75,5 +87,7 @@ export function OptionSheet<Value extends string | number>({ options, value, onS
 }
 
 function filterOptions<Value>(options: readonly Option<Value>[], searchText: string) {
-  return options.filter(({ label, description, keywords }) => matchesSearch([label, description, keywords].join(' '), searchText));
+  return options.filter(({ label, description, keywords }) =>
+    matchesSearch([label, description, keywords].join(' '), searchText),
+  );
 }

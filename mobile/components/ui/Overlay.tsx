@@ -26,10 +26,26 @@ export function Overlay({ isOpen, position, onClose, onClosed, children }: Overl
   const { isVisible, handleDismiss } = useModalQueue({ id, parentId, isOpen, onClosed });
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" visible={isVisible} onRequestClose={onClose} onDismiss={handleDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      visible={isVisible}
+      onRequestClose={onClose}
+      onDismiss={handleDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
         <View style={[styles.frame, styles[position], { paddingTop: insets.top + spacing.xl }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
           <ParentIdContext value={id}>{children}</ParentIdContext>
         </View>
       </KeyboardAvoidingView>

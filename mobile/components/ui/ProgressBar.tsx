@@ -16,8 +16,18 @@ export function ProgressBar({ label, value, max, color, style }: ProgressBarProp
   const { colors } = useTheme();
   const percent = max > 0 ? Math.round(Math.min(value / max, 1) * 100) : 0;
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.track, { backgroundColor: colors.border }, style]}>
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: color ?? colors.primary }]} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: colors.border }, style]}
+    >
+      <View
+        style={[styles.fill, { width: `${percent}%`, backgroundColor: color ?? colors.primary }]}
+      />
     </View>
   );
 }

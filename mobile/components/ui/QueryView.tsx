@@ -7,7 +7,12 @@ import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
 
 type QueryViewProps<Data> = {
-  query: { data: Data | undefined; error: unknown; fetchStatus: FetchStatus; refetch: () => unknown };
+  query: {
+    data: Data | undefined;
+    error: unknown;
+    fetchStatus: FetchStatus;
+    refetch: () => unknown;
+  };
   children: (data: Data) => ReactNode;
 };
 
@@ -17,10 +22,22 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
     return children(query.data);
   }
   if (query.fetchStatus === 'paused') {
-    return <EmptyState icon="cloud-offline" title="Needs connection" message="This will load when you are back online." />;
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        title="Needs connection"
+        message="This will load when you are back online."
+      />
+    );
   }
   if (query.error) {
-    return <EmptyState icon="alert-circle" title={getErrorMessage(query.error)} action={{ label: 'Retry', onPress: query.refetch }} />;
+    return (
+      <EmptyState
+        icon="alert-circle"
+        title={getErrorMessage(query.error)}
+        action={{ label: 'Retry', onPress: query.refetch }}
+      />
+    );
   }
   return <LoadingState />;
 }

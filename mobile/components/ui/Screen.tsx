@@ -28,7 +28,16 @@ type ScreenProps = {
 };
 
 /** The frame of every screen: safe areas, scrolling, keyboard, maximum width and offline notice. */
-export function Screen({ header, footer, onRefresh, scrollable = true, wide, background = 'background', contentStyle, children }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  onRefresh,
+  scrollable = true,
+  wide,
+  background = 'background',
+  contentStyle,
+  children,
+}: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
@@ -40,7 +49,17 @@ export function Screen({ header, footer, onRefresh, scrollable = true, wide, bac
   const columnStyle = [centeredColumn, wide && styles.wide];
 
   return (
-    <View style={[styles.fill, { paddingTop, paddingLeft: insets.left, paddingRight: insets.right, backgroundColor: colors[background] }]}>
+    <View
+      style={[
+        styles.fill,
+        {
+          paddingTop,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          backgroundColor: colors[background],
+        },
+      ]}
+    >
       {header}
       <OfflineNotice />
       {scrollable ? (
@@ -56,7 +75,11 @@ export function Screen({ header, footer, onRefresh, scrollable = true, wide, bac
       ) : (
         <View style={[columnStyle, styles.fill, { paddingBottom }, contentStyle]}>{children}</View>
       )}
-      {footer ? <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</ScreenFooter> : null}
+      {footer ? (
+        <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          {footer}
+        </ScreenFooter>
+      ) : null}
     </View>
   );
 }

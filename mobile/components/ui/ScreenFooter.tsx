@@ -14,14 +14,28 @@ export function ScreenFooter({ children, onLayout }: ScreenFooterProps) {
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.footer, { paddingBottom: insets.bottom, backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[
+        styles.footer,
+        {
+          paddingBottom: insets.bottom,
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+        },
+      ]}
     >
-      <View onLayout={onLayout} style={styles.content}>{children}</View>
+      <View onLayout={onLayout} style={styles.content}>
+        {children}
+      </View>
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { borderTopWidth: 1 },
-  content: { ...centeredColumn, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: {
+    ...centeredColumn,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

@@ -26,9 +26,23 @@ export function ScreenHeader({ title, variant = 'back', fallbackHref, action }: 
   return (
     <HeaderBar
       left={
-        <IconButton icon={variant === 'back' ? 'chevron-back' : 'close'} label={variant === 'back' ? 'Back' : 'Close'} onPress={() => navigateBack(fallbackHref)} />
+        <IconButton
+          icon={variant === 'back' ? 'chevron-back' : 'close'}
+          label={variant === 'back' ? 'Back' : 'Close'}
+          onPress={() => navigateBack(fallbackHref)}
+        />
       }
-      center={<Text bold role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Text>}
+      center={
+        <Text
+          bold
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      }
       right={action && <HeaderButton {...action} />}
     />
   );
@@ -38,7 +52,9 @@ function HeaderButton({ label, icon, onPress }: HeaderAction) {
   if (icon) return <IconButton icon={icon} label={label} onPress={onPress} />;
   return (
     <Touchable onPress={() => onPress()} style={styles.textButton}>
-      <Text bold tone="primary" numberOfLines={1} maxFontSizeMultiplier={1.2}>{label}</Text>
+      <Text bold tone="primary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

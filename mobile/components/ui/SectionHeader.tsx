@@ -11,7 +11,9 @@ type SectionHeaderProps = { title: string; action?: ButtonAction };
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="section" style={styles.title}>{title}</Text>
+      <Text role="heading" variant="section" style={styles.title}>
+        {title}
+      </Text>
       {action && <Button variant="link" style={styles.action} {...action} />}
     </View>
   );

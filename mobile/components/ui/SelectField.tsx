@@ -12,13 +12,29 @@ type SelectFieldProps<Value> = FieldProps & {
 };
 
 /** A field whose value is selected from a sheet of options. */
-export function SelectField<Value extends string | number>({ options, value, onChange, ...fieldProps }: SelectFieldProps<Value>) {
+export function SelectField<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: SelectFieldProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   return (
     <>
-      <FieldButton valueText={selectedOption?.label} onPress={() => setIsOpen(true)} {...fieldProps} />
-      <OptionSheet isOpen={isOpen} title={fieldProps.label} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+      <FieldButton
+        valueText={selectedOption?.label}
+        onPress={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        title={fieldProps.label}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

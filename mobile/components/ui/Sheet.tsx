@@ -42,11 +42,17 @@ export function Sheet({ title, scrollable = true, footer, children, ...overlayPr
         ]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="section" numberOfLines={2} style={styles.fill}>{title}</Text>
+          <Text role="heading" variant="section" numberOfLines={2} style={styles.fill}>
+            {title}
+          </Text>
           <IconButton icon="close" label="Close" tone="muted" onPress={overlayProps.onClose} />
         </View>
         {scrollable ? (
-          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -59,9 +65,20 @@ export function Sheet({ title, scrollable = true, footer, children, ...overlayPr
 }
 
 const styles = StyleSheet.create({
-  sheet: { width: '100%', flexShrink: 1, borderTopLeftRadius: radius.dialog, borderTopRightRadius: radius.dialog },
+  sheet: {
+    width: '100%',
+    flexShrink: 1,
+    borderTopLeftRadius: radius.dialog,
+    borderTopRightRadius: radius.dialog,
+  },
   centered: { maxWidth: sizes.dialogWidth, maxHeight: 680, borderRadius: radius.dialog },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -14,7 +14,14 @@ type SwitchRowProps = {
 };
 
 /** A list row with the platform's switch. */
-export function SwitchRow({ title, subtitle, value, onChange, disabled, accessibilityLabel = title }: SwitchRowProps) {
+export function SwitchRow({
+  title,
+  subtitle,
+  value,
+  onChange,
+  disabled,
+  accessibilityLabel = title,
+}: SwitchRowProps) {
   const { colors } = useTheme();
   // react-native-web reads activeThumbColor, which defaults to teal, while the switch is on.
   const thumbColors = { thumbColor: colors.switchThumb, activeThumbColor: colors.switchThumb };

@@ -11,7 +11,14 @@ type TextProps = NativeTextProps & {
 };
 
 /** Text in one of the theme's sizes and tones. */
-export function Text({ variant = 'body', tone = 'default', color, bold, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  color,
+  bold,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText

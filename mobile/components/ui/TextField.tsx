@@ -19,7 +19,13 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
         accessibilityHint={error ?? hint}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textMuted}
-        style={[inputStyle, styles.text, { color: colors.text }, inputProps.multiline && styles.multiline, style]}
+        style={[
+          inputStyle,
+          styles.text,
+          { color: colors.text },
+          inputProps.multiline && styles.multiline,
+          style,
+        ]}
         {...inputProps}
       />
     </Field>

@@ -20,8 +20,12 @@ export function TileCard({ icon, color, title, subtitle, onPress }: TileCardProp
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconTile icon={icon} color={color} size={48} />
-      <Text bold numberOfLines={3} style={styles.title}>{title}</Text>
-      <Text variant="label" tone="muted" numberOfLines={3}>{subtitle}</Text>
+      <Text bold numberOfLines={3} style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="label" tone="muted" numberOfLines={3}>
+        {subtitle}
+      </Text>
     </Card>
   );
 }

@@ -9,7 +9,9 @@ export function TileGrid({ children }: { children: ReactNode }) {
   return (
     <View style={styles.grid}>
       {tiles.map((tile) => (
-        <View key={tile.key} style={styles.cell}>{tile}</View>
+        <View key={tile.key} style={styles.cell}>
+          {tile}
+        </View>
       ))}
     </View>
   );

@@ -44,16 +44,44 @@ export function ToastHost() {
   if (!toast) return null;
   return (
     <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Animated.View role="status" entering={FadeInDown.duration(200)} style={[styles.toast, { backgroundColor: toast.tone === 'danger' ? colors.danger : colors.text }]}>
-        <Icon name={toast.tone === 'danger' ? 'alert-circle' : 'checkmark-circle'} color={colors.surface} />
-        <Text bold variant="label" color={colors.surface} style={styles.message}>{toast.message}</Text>
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(200)}
+        style={[
+          styles.toast,
+          { backgroundColor: toast.tone === 'danger' ? colors.danger : colors.text },
+        ]}
+      >
+        <Icon
+          name={toast.tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
+          color={colors.surface}
+        />
+        <Text bold variant="label" color={colors.surface} style={styles.message}>
+          {toast.message}
+        </Text>
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: spacing.lg, right: spacing.lg, flexDirection: 'row', justifyContent: 'center', pointerEvents: 'none' },
-  toast: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: sizes.dialogWidth, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.card },
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: sizes.dialogWidth,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+  },
   message: { flexShrink: 1 },
 });

@@ -11,7 +11,9 @@ function addEntry(entry: QueueEntry) {
 }
 
 function removeEntry(id: string) {
-  useQueueStore.setState(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) }));
+  useQueueStore.setState(({ entries }) => ({
+    entries: entries.filter((entry) => entry.id !== id),
+  }));
 }
 
 type ModalQueueOptions = QueueEntry & { isOpen: boolean; onClosed?: () => void };
