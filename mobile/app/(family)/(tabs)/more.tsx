@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TileCard } from '@/components/ui/TileCard';
+import { TileGrid } from '@/components/ui/TileGrid';
+import { useCurrentGroup } from '@/hooks/useGroups';
+import { useTheme } from '@/theme';
+import { isAdmin } from '@/utils/roles';
+
+export default function MoreScreen() {
+  const { colors } = useTheme();
+  const group = useCurrentGroup();
+  return (
+    <Screen>
+      <SectionHeader title="Your family" />
+      <TileGrid>
+        <TileCard
+          icon="people"
+          color={colors.accentBlue}
+          title="Members"
+          subtitle={isAdmin(group) ? 'Invites and roles' : 'Who is who'}
+          onPress={() => router.push('/members')}
+        />
+        {isAdmin(group) && (
+          <TileCard
+            icon="home"
+            color={colors.accentOrange}
+            title="Properties"
+            subtitle="Add and edit"
+            onPress={() => router.push('/properties')}
+          />
+        )}
+        <TileCard
+          icon="heart"
+          color={colors.accentPink}
+          title="Family"
+          subtitle={isAdmin(group) ? 'Rename or leave' : 'Switch or leave'}
+          onPress={() => router.push('/family')}
+        />
+      </TileGrid>
+      <SectionHeader title="Your account" />
+      <TileGrid>
+        <TileCard
+          icon="person"
+          color={colors.accentTeal}
+          title="Profile"
+          subtitle="Name and sign-out"
+          onPress={() => router.push('/profile')}
+        />
+        <TileCard
+          icon="settings"
+          color={colors.accentPurple}
+          title="Settings"
+          subtitle="Appearance"
+          onPress={() => router.push('/settings')}
+        />
+      </TileGrid>
+    </Screen>
+  );
+}
