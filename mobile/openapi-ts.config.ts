@@ -1,0 +1,10 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: '../backend/api/openapi.yaml',
+  output: 'services/api/generated',
+  plugins: [
+    { name: '@hey-api/client-axios', runtimeConfigPath: '../clientConfig', throwOnError: true },
+    '@tanstack/react-query',
+  ],
+});

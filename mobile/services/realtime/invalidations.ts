@@ -1,0 +1,19 @@
+import type { RealtimeEventType } from '@/services/api/generated';
+import type { OperationId } from '@/services/query/invalidate';
+
+/** The queries that change when a booking does. */
+export const BOOKING_QUERIES: OperationId[] = ['listBookings', 'getBooking', 'quoteBooking'];
+
+const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
+  'booking.created': [...BOOKING_QUERIES, 'listProperties'],
+  'booking.updated': BOOKING_QUERIES,
+  'booking.cancelled': BOOKING_QUERIES,
+  'group.updated': ['listGroups'],
+  'member.updated': [...BOOKING_QUERIES, 'listGroups', 'listMembers', 'listInvites'],
+  'property.updated': ['listProperties'],
+};
+
+/** Returns the queries that an event makes stale, or none for a newer server's unknown type. */
+export function getStaleQueries(eventType: RealtimeEventType): OperationId[] {
+  return QUERIES_BY_EVENT[eventType] ?? [];
+}
