@@ -8,7 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCurrentGroup, useGroups, useSelectGroup } from '@/hooks/useGroups';
+import { useCurrentGroup, useGroups } from '@/hooks/useGroups';
+import { selectGroup } from '@/stores/session';
 import { radius, sizes, spacing, useTheme } from '@/theme';
 
 /** Shows the current group, and opens a sheet that selects another. */
@@ -16,7 +17,6 @@ export function GroupSwitcher() {
   const { colors } = useTheme();
   const currentGroup = useCurrentGroup();
   const { data: groups = [] } = useGroups();
-  const selectGroup = useSelectGroup();
   const [isOpen, setIsOpen] = useState(false);
 
   function openGroupPicker() {
