@@ -5,6 +5,7 @@ import type { Group } from '@/services/api/generated';
 import {
   createGroupMutation,
   listGroupsOptions,
+  updateGroupMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 
 export const CurrentGroupContext = createContext<Group | null>(null);
@@ -26,4 +27,8 @@ export function useGroups() {
 
 export function useCreateGroup() {
   return useMutation({ ...createGroupMutation(), meta: { invalidates: ['listGroups'] } });
+}
+
+export function useUpdateGroup() {
+  return useMutation({ ...updateGroupMutation(), meta: { invalidates: ['listGroups'] } });
 }

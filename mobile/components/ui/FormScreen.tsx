@@ -9,6 +9,7 @@ import { spacing } from '@/theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { DiscardGuard } from './DiscardGuard';
+import { FormSubmitContext } from './FormSubmitContext';
 import { Screen } from './Screen';
 import { ScreenHeader, type HeaderAction } from './ScreenHeader';
 
@@ -70,7 +71,9 @@ export function FormScreen<Values extends FieldValues>({
         </>
       }
     >
-      {children}
+      <FormSubmitContext value={isSubmitting || isSubmitDisabled ? undefined : submitForm}>
+        {children}
+      </FormSubmitContext>
       <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting && !isSubmitSuccessful} />
     </Screen>
   );

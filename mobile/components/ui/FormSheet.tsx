@@ -6,6 +6,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { DiscardDialog } from './DiscardDialog';
+import { FormSubmitContext } from './FormSubmitContext';
 import { Sheet } from './Sheet';
 
 type FormSheetProps<Values extends FieldValues> = {
@@ -54,11 +55,13 @@ export function FormSheet<Values extends FieldValues>({
       footer={
         <>
           {errors.root?.message ? <Banner tone="danger" title={errors.root.message} /> : null}
-          <Button label={submitLabel} onPress={submitForm} />
+          <Button label={submitLabel} onPress={submitForm} isLoading={isSubmitting} />
         </>
       }
     >
-      {children}
+      <FormSubmitContext value={isSubmitting ? undefined : submitForm}>
+        {children}
+      </FormSubmitContext>
       <DiscardDialog
         isOpen={isDiscardOpen}
         onConfirm={onClose}

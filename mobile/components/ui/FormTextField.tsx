@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   Controller,
   type Control,
@@ -6,6 +7,7 @@ import {
   type UseControllerProps,
 } from 'react-hook-form';
 
+import { FormSubmitContext } from './FormSubmitContext';
 import { TextField, type TextFieldProps } from './TextField';
 
 type FormTextFieldProps<Values extends FieldValues> = Omit<
@@ -16,6 +18,8 @@ type FormTextFieldProps<Values extends FieldValues> = Omit<
   name: FieldPath<Values>;
   /** For text that the app has to parse before sending it. The server validates the rest. */
   rules?: UseControllerProps<Values>['rules'];
+  /** Makes the return key submit the enclosing `FormScreen` or `FormSheet`. */
+  submitsForm?: boolean;
 };
 
 /** A `TextField` bound to the react-hook-form field `name`. */
@@ -23,8 +27,10 @@ export function FormTextField<Values extends FieldValues>({
   control,
   name,
   rules,
+  submitsForm,
   ...props
 }: FormTextFieldProps<Values>) {
+  const submitForm = use(FormSubmitContext);
   return (
     <Controller
       control={control}
@@ -37,6 +43,7 @@ export function FormTextField<Values extends FieldValues>({
           onChangeText={field.onChange}
           onBlur={field.onBlur}
           error={fieldState.error?.message}
+          {...(submitsForm && { returnKeyType: 'done', onSubmitEditing: submitForm })}
           {...props}
         />
       )}

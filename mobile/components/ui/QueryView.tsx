@@ -6,7 +6,7 @@ import { getErrorMessage } from '@/services/api/errors';
 import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
 
-type QueryViewProps<Data> = {
+export type QueryViewProps<Data> = {
   query: {
     data: Data | undefined;
     error: unknown;

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { useDeleteProperty } from '@/hooks/useProperties';
+import type { Property } from '@/services/api/generated';
+
+type DeletePropertyButtonProps = { property: Property; onDeleted: () => void };
+
+/** Deletes `property` after a confirmation, or explains why it cannot be deleted. */
+export function DeletePropertyButton({ property, onDeleted }: DeletePropertyButtonProps) {
+  const deleteProperty = useDeleteProperty();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function handleConfirm() {
+    await deleteProperty.mutateAsync({ path: { propertyId: property.id } });
+    showToast(`${property.name} deleted`);
+    onDeleted();
+  }
+
+  if (property.hasBookings) {
+    return (
+      <Text variant="label" tone="muted">
+        A property with stays can be archived, but not deleted.
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label="Delete property"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={`Delete ${property.name}?`}
+        message="The property and everything set up for it are deleted for the whole family. This can’t be undone."
+        confirmLabel="Delete"
+        onConfirm={handleConfirm}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

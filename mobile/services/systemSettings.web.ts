@@ -1,0 +1,2 @@
+/** A page cannot open the browser's permission settings. */
+export const openSettingsAction = undefined;
