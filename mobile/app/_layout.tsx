@@ -8,7 +8,6 @@ import { RootNavigator } from '@/components/app/RootNavigator';
 import { ToastHost } from '@/components/ui/Toast';
 import { useRememberLaunchLink } from '@/hooks/useReturnLink';
 import { trackDeviceState } from '@/services/query/deviceState';
-import { useSessionStore } from '@/stores/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 
@@ -16,15 +15,13 @@ void SplashScreen.preventAutoHideAsync();
 trackDeviceState();
 
 export default function RootLayout() {
-  const session = useSessionStore((state) => state.session);
   useRememberLaunchLink();
 
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppThemeProvider>
-          {/* The key gives each session its own cache, screens and navigation history. */}
-          <QueryProvider key={session?.token} userId={session?.userId}>
+          <QueryProvider>
             <RootNavigator />
           </QueryProvider>
           <ToastHost />

@@ -1,5 +1,7 @@
 import { router, type Href } from 'expo-router';
 
+import { selectGroup } from '@/stores/session';
+
 /** Returns to the previous screen, or opens `fallbackHref` when a deep link left no history. */
 export function navigateBack(fallbackHref: Href = '/') {
   if (router.canGoBack()) {
@@ -7,4 +9,10 @@ export function navigateBack(fallbackHref: Href = '/') {
   } else {
     router.replace(fallbackHref);
   }
+}
+
+/** Selects `groupId` and returns to its Home tab. */
+export function openGroup(groupId: string) {
+  selectGroup(groupId);
+  router.dismissTo('/');
 }

@@ -19,6 +19,12 @@ export function isConnectionError(error: unknown): boolean {
   return isAxiosError(error) && !error.response;
 }
 
+/** Reports whether the server refused the request itself, so that repeating it cannot succeed. */
+export function isPermanentError(error: unknown): boolean {
+  const status = getErrorStatus(error);
+  return status !== undefined && status < 500 && status !== 429;
+}
+
 /** Returns the text to show to the user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (isConnectionError(error)) return 'Needs connection';

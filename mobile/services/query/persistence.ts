@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
@@ -9,16 +10,18 @@ import type {
 const CACHE_VERSION = 1;
 const WRITE_INTERVAL_MS = 250;
 
-// Shared by all sessions, so that erasing the cache also cancels the last one's pending write.
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'kinstay.queries',
-  throttleTime: WRITE_INTERVAL_MS,
-  serialize: serializeWithoutErrors,
-});
+export function createPersister(): Persister {
+  return createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'kinstay.queries',
+    throttleTime: WRITE_INTERVAL_MS,
+    serialize: serializeWithoutErrors,
+  });
+}
 
 /** Returns the options that store the opted-in queries of `userId`, and of nobody else. */
 export function createPersistOptions(
+  persister: Persister,
   userId: string | undefined,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {

@@ -1,0 +1,28 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import {
+  acceptInviteMutation,
+  listReceivedInvitesOptions,
+  previewInviteOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import { openGroup } from '@/utils/navigation';
+
+// No event reports these changes, since the user is not in the group yet: hence `staleTime: 0`.
+
+export function useInvitePreview(token: string) {
+  return useQuery({ ...previewInviteOptions({ path: { token } }), staleTime: 0 });
+}
+
+/** Lists the pending invites that were emailed to the signed-in user. */
+export function useReceivedInvites() {
+  return useQuery({ ...listReceivedInvitesOptions(), select: ({ items }) => items, staleTime: 0 });
+}
+
+/** Joins the invite's group and opens it. */
+export function useAcceptInvite() {
+  return useMutation({
+    ...acceptInviteMutation(),
+    meta: { invalidates: ['listGroups', 'listReceivedInvites'] },
+    onSuccess: ({ groupId }) => openGroup(groupId),
+  });
+}
