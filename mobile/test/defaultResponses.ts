@@ -1,0 +1,18 @@
+import { buildGroup } from './builders/group';
+import { buildMember } from './builders/member';
+import { buildProperty } from './builders/property';
+import { buildUser } from './builders/user';
+import { mockApi } from './mockApi';
+
+/**
+ * Answers the queries that tests meet in passing, such as those of Home: the user is the admin and
+ * only member of a group with one property. A test overrides any of them with `mockApi`.
+ */
+export function mockDefaultResponses(): void {
+  mockApi('getCurrentUser', buildUser());
+  mockApi('listBookings', { items: [] });
+  mockApi('listGroups', { items: [buildGroup()] });
+  mockApi('listMembers', { items: [buildMember()] });
+  mockApi('listProperties', { items: [buildProperty()] });
+  mockApi('listReceivedInvites', { items: [] });
+}

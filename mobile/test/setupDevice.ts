@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup } from '@testing-library/react-native';
+
+import { fakeNetInfo } from './fakes/netInfo';
+import { resetStores } from './fakes/zustand';
+
+// The native modules that most screens reach. A feature's own device API is mocked in its tests.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  '@react-native-community/netinfo',
+  () => jest.requireActual('./fakes/netInfo').fakeNetInfo,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./FakeModal').FakeModal,
+}));
+jest.mock('zustand', () => jest.requireActual('./fakes/zustand'));
+
+// FlashList renders only the rows that fit. Its own `jestSetup` refers to a removed export.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
+
+afterEach(async () => {
+  cleanup();
+  resetStores();
+  fakeNetInfo.setConnected(true);
+  await AsyncStorage.clear();
+});
