@@ -6,6 +6,8 @@ generate:
   strict-server: true
 compatibility:
   always-prefix-enum-values: true
+  # Makes allOf embed the referenced struct, so that one function converts the shared fields.
+  schema-merging-behavior: v1
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   # Keeps the schemas of the excluded operations, which are plain Gin routes.

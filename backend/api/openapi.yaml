@@ -155,8 +155,8 @@ paths:
       description: >-
         Includes each booking that has a day, its check-out day included, from `from` through `to`. The range is at most two years.
       parameters:
-        - {name: from, in: query, required: true, schema: {$ref: '#/components/schemas/Date'}}
-        - {name: to, in: query, required: true, schema: {$ref: '#/components/schemas/Date'}}
+        - {name: from, in: query, required: true, schema: {$ref: '#/components/schemas/QueryDate'}}
+        - {name: to, in: query, required: true, schema: {$ref: '#/components/schemas/QueryDate'}}
       responses:
         '200':
           description: The bookings.
@@ -612,6 +612,12 @@ components:
       x-go-type: civil.Date
       x-go-type-import:
         path: cloud.google.com/go/civil
+    QueryDate:
+      description: A `Date` in a query string, which the Go generator cannot bind to its date type.
+      type: string
+      format: date
+      pattern: '^(19|20|21)\d\d-'
+      x-format-message: Choose a date between 1900 and 2199.
     LocalDateTime:
       description: A wall-clock time at the property, without an offset.
       type: string

@@ -51,6 +51,12 @@ components:
       x-format-message: Choose a date between 1900 and 2199.
       x-go-type: civil.Date
       x-go-type-import: { path: cloud.google.com/go/civil }
+    QueryDate:
+      description: A `Date` in a query string, which the Go generator cannot bind to its date type.
+      type: string
+      format: date
+      pattern: '^(19|20|21)\d\d-'
+      x-format-message: Choose a date between 1900 and 2199.
     LocalDateTime:
       description: A wall-clock time at the property, without an offset.
       type: string

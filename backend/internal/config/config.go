@@ -1,0 +1,76 @@
+// Package config reads the server's settings from environment variables.
+package config
+
+import (
+	"fmt"
+	"net"
+	"net/url"
+	"strconv"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minSessionSecretLength = 32
+
+// Config holds the settings that every entry point needs.
+type Config struct {
+	// Host is the IP address to listen on. It is empty for every interface.
+	Host        string `env:"LISTEN_HOST"`
+	Port        int    `env:"PORT" envDefault:"8080"`
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+	// PublicURL is the server's own address, without a trailing slash.
+	PublicURL string `env:"PUBLIC_URL,notEmpty"`
+	// AppURL is the base of emailed and shared links. It defaults to PublicURL + "/app".
+	AppURL string `env:"APP_URL"`
+	// SessionSecret signs session tokens and keys the hashes of sign-in codes.
+	SessionSecret string `env:"SESSION_SECRET,notEmpty"`
+	// WebDirectory holds the web export that is served under /app/.
+	WebDirectory string `env:"WEB_DIRECTORY" envDefault:"web"`
+	// TrustedProxies lists the IP addresses and CIDR ranges whose X-Forwarded-For header is believed.
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	// AllowedOrigins lists the CORS origins. It defaults to the origin of AppURL.
+	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`
+}
+
+// Parse builds and validates a Config from the variables in environment.
+func Parse(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	if length := len(config.SessionSecret); length < minSessionSecretLength {
+		return Config{}, fmt.Errorf("SESSION_SECRET has %d characters; at least %d are required", length, minSessionSecretLength)
+	}
+
+	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
+	if _, err := ParseHTTPURL("PUBLIC_URL", config.PublicURL); err != nil {
+		return Config{}, err
+	}
+	config.AppURL = strings.TrimRight(config.AppURL, "/")
+	if config.AppURL == "" {
+		config.AppURL = config.PublicURL + "/app"
+	}
+	appURL, err := ParseHTTPURL("APP_URL", config.AppURL)
+	if err != nil {
+		return Config{}, err
+	}
+	if len(config.AllowedOrigins) == 0 {
+		config.AllowedOrigins = []string{appURL.Scheme + "://" + appURL.Host}
+	}
+	return config, nil
+}
+
+// GetListenAddress returns Host and Port in the form that net.Listen takes.
+func (c Config) GetListenAddress() string {
+	return net.JoinHostPort(c.Host, strconv.Itoa(c.Port))
+}
+
+// ParseHTTPURL parses value, the setting called name, as an absolute http or https URL.
+func ParseHTTPURL(name, value string) (*url.URL, error) {
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
+		return nil, fmt.Errorf("%s must be an absolute http:// or https:// URL", name)
+	}
+	return parsed, nil
+}

@@ -1,0 +1,23 @@
+package mail
+
+import (
+	netmail "net/mail"
+	"regexp"
+	"strings"
+
+	"kinstay/internal/apperror"
+)
+
+// deliverableAddress excludes what RFC 5322 allows but is a typing mistake here: a quoted local
+// part, a domain literal and a domain without a dot.
+var deliverableAddress = regexp.MustCompile(`^[^\s"(),:;<>@\[\\\]]+@[^\[\]]+\.[^\[\]]+$`)
+
+// NormalizeAddress returns the lower-case address in input, which may be padded or pasted as
+// "Name <address>". Its error names the request field "email".
+func NormalizeAddress(input string) (string, error) {
+	parsed, err := netmail.ParseAddress(strings.TrimPrefix(strings.TrimSpace(input), "mailto:"))
+	if err != nil || !deliverableAddress.MatchString(parsed.Address) {
+		return "", apperror.InvalidField("email", "Enter an email address like name@example.com.")
+	}
+	return strings.ToLower(parsed.Address), nil
+}

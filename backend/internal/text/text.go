@@ -1,0 +1,46 @@
+// Package text cleans the text that users type and formats values for the messages that they read.
+package text
+
+import (
+	"fmt"
+	"strings"
+	"time"
+
+	"cloud.google.com/go/civil"
+)
+
+// NormalizeLine trims value and collapses each run of white space, line breaks included, to one space.
+func NormalizeLine(value string) string {
+	return strings.Join(strings.Fields(value), " ")
+}
+
+// NormalizeMultiline trims value and converts its CRLF line endings to LF.
+func NormalizeMultiline(value string) string {
+	return strings.TrimSpace(strings.ReplaceAll(value, "\r\n", "\n"))
+}
+
+// FormatCount returns "1 night" or "3 nights" for a noun whose plural ends in s.
+func FormatCount(count int, noun string) string {
+	if count == 1 {
+		return "1 " + noun
+	}
+	return fmt.Sprintf("%d %ss", count, noun)
+}
+
+// FormatDate returns a date such as "Jul 3, 2027".
+func FormatDate(date civil.Date) string {
+	return date.In(time.UTC).Format("Jan 2, 2006")
+}
+
+// FormatDateRange returns a range such as "Jul 3 – 7, 2027", without repeating its month or year.
+func FormatDateRange(start, end civil.Date) string {
+	startDay := start.In(time.UTC).Format("Jan 2")
+	switch {
+	case start.Year != end.Year:
+		return FormatDate(start) + " – " + FormatDate(end)
+	case start.Month != end.Month:
+		return startDay + " – " + FormatDate(end)
+	default:
+		return fmt.Sprintf("%s – %d, %d", startDay, end.Day, end.Year)
+	}
+}
