@@ -1,0 +1,96 @@
+package booking_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"kinstay/internal/api"
+	"kinstay/internal/testutil"
+)
+
+func TestCreatedBookingIsListedForOtherMembers(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+
+	expected := group.CreateBooking(group.Member, "2027-07-03", "2027-07-07")
+
+	assert.Equal(t, []api.Booking{expected}, group.ListBookings("2027-07-01", "2027-07-31"))
+}
+
+func TestCreatedBookingReachesAnotherMembersSocket(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	socket := group.Admin.OpenSocket()
+
+	booking := group.CreateBooking(group.Member, "2027-07-03", "2027-07-07")
+
+	expected := api.RealtimeEvent{Type: api.RealtimeEventTypeBookingCreated, GroupID: group.ID, BookingID: &booking.ID}
+	assert.Equal(t, expected, socket.ReadEvent())
+}
+
+func TestSameDayTurnoverIsAllowed(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	group.CreateBooking(group.Admin, "2027-07-03", "2027-07-07")
+
+	response := group.PostBooking(group.Member, group.NewBookingInput("2027-07-07", "2027-07-09"))
+
+	response.RequireStatus(http.StatusCreated)
+}
+
+func TestOverlapMessageNamesWhoHasTheDates(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	group.CreateBooking(group.Admin, "2027-07-03", "2027-07-07")
+
+	response := group.PostBooking(group.Member, group.NewBookingInput("2027-07-06", "2027-07-08"))
+
+	actual := response.RequireError(http.StatusUnprocessableEntity, "overlap")
+	assert.Equal(t, "These dates overlap Maja Berg’s stay, Jul 3 – 7, 2027.", actual.Message)
+}
+
+func TestSimultaneousRequestsForTheSameDatesStoreOneBooking(t *testing.T) {
+	group := testutil.StartGroup(t)
+
+	actual := testutil.SendConcurrently(50, func(int) *testutil.Response {
+		return group.PostBooking(group.Member, group.NewBookingInput("2027-07-03", "2027-07-07"))
+	})
+
+	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusUnprocessableEntity: 49}, actual)
+}
+
+func TestRepeatedCreationReturnsTheFirstResult(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	creation := api.BookingCreation{ID: uuid.New(), BookingInput: group.NewBookingInput("2027-07-03", "2027-07-07")}
+	expected := testutil.DecodeBody[api.Booking](group.Member.Post(group.BuildPath("bookings"), creation), http.StatusCreated)
+
+	response := group.Member.Post(group.BuildPath("bookings"), creation)
+
+	assert.Equal(t, expected, testutil.DecodeBody[api.Booking](response, http.StatusCreated))
+}
+
+func TestGuestLimitIsNamedBesideTheField(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	input := group.NewBookingInput("2027-07-03", "2027-07-07")
+	input.Guests = 100
+
+	actual := group.PostBooking(group.Member, input).RequireFieldError("guests")
+
+	assert.Equal(t, "This can be at most 99.", actual.Message)
+}
+
+func TestAdminBooksForAnotherMember(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	input := group.NewBookingInput("2027-07-03", "2027-07-07")
+	input.UserID = &group.Member.ID
+
+	actual := testutil.DecodeBody[api.Booking](group.PostBooking(group.Admin, input), http.StatusCreated)
+
+	assert.Equal(t, group.Member.ID, actual.UserID)
+}

@@ -1,0 +1,119 @@
+// Package testutil runs the real server on its own database for a test, with a fake clock and fake
+// senders, and provides clients and builders for it.
+package testutil
+
+import (
+	"context"
+	"io"
+	"log/slog"
+	"net"
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"kinstay/dev/fakes"
+	"kinstay/internal/config"
+	"kinstay/internal/database"
+	"kinstay/internal/server"
+)
+
+// WaitTimeout bounds a wait for something that is expected to happen.
+const WaitTimeout = 30 * time.Second
+
+// StartTime is where every test's clock starts.
+var StartTime = time.Date(2027, time.March, 1, 12, 0, 0, 0, time.UTC)
+
+// Server is a running server and the fakes that it was given.
+type Server struct {
+	URL    string
+	Config config.Config
+	DB     *gorm.DB
+	Clock  *clockwork.FakeClock
+	Mailer *fakes.FakeMailer
+
+	t          testing.TB
+	app        *server.Server
+	httpClient *http.Client
+}
+
+// Option changes the settings or dependencies before the server is built.
+type Option func(settings *config.Config, deps *server.Dependencies)
+
+// StartServer starts a server on a new database, and stops it when the test ends. Its jobs run only
+// through RunJobs.
+func StartServer(t testing.TB, options ...Option) *Server {
+	t.Helper()
+	s := &Server{
+		Clock:  clockwork.NewFakeClockAt(StartTime),
+		Mailer: fakes.NewFakeMailer(io.Discard),
+		t:      t,
+	}
+	s.startInstance(CreateDatabase(t), options)
+	return s
+}
+
+// StartSecondInstance starts another server with the same database, clock and fakes.
+func (s *Server) StartSecondInstance(options ...Option) *Server {
+	s.t.Helper()
+	second := *s
+	second.startInstance(s.Config.DatabaseURL, options)
+	return &second
+}
+
+// SetTime moves the clock to instant, given in RFC 3339.
+func (s *Server) SetTime(instant string) {
+	s.t.Helper()
+	parsed, err := time.Parse(time.RFC3339, instant)
+	require.NoError(s.t, err)
+	s.Clock.Advance(parsed.Sub(s.Clock.Now()))
+}
+
+// RunJobs runs every scheduled job once.
+func (s *Server) RunJobs() {
+	s.t.Helper()
+	assert.NoError(s.t, s.app.RunJobs(s.t.Context()))
+}
+
+func (s *Server) startInstance(databaseURL string, options []Option) {
+	t := s.t
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	s.URL = "http://" + listener.Addr().String()
+	s.Config, err = config.Parse(map[string]string{
+		"DATABASE_URL":   databaseURL,
+		"PUBLIC_URL":     s.URL,
+		"SESSION_SECRET": "a-session-secret-that-only-tests-use",
+	})
+	require.NoError(t, err)
+	s.DB, err = database.Open(databaseURL, s.Clock)
+	require.NoError(t, err)
+
+	deps := server.Dependencies{
+		DB:     s.DB,
+		Clock:  s.Clock,
+		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Mailer: s.Mailer,
+	}
+	for _, option := range options {
+		option(&s.Config, &deps)
+	}
+	s.app, err = server.New(s.Config, deps)
+	require.NoError(t, err)
+
+	s.httpClient = &http.Client{Timeout: WaitTimeout, Transport: &http.Transport{MaxIdleConnsPerHost: 100}}
+	ctx, stop := context.WithCancel(context.Background())
+	serveErr := make(chan error, 1)
+	go func() { serveErr <- s.app.Serve(ctx, listener) }()
+	t.Cleanup(func() {
+		s.httpClient.CloseIdleConnections()
+		stop()
+		assert.NoError(t, <-serveErr)
+		assert.NoError(t, database.Close(s.DB))
+	})
+	require.Eventually(t, s.app.IsReady, WaitTimeout, time.Millisecond, "realtime listener did not connect")
+}
