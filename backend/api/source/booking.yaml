@@ -9,8 +9,18 @@ paths:
         Includes each booking that has a day, its check-out day included, from `from` through `to`.
         The range is at most two years.
       parameters:
-        - { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/QueryDate' } }
-        - { name: to, in: query, required: true, schema: { $ref: '#/components/schemas/QueryDate' } }
+        - {
+            name: from,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/QueryDate' },
+          }
+        - {
+            name: to,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/QueryDate' },
+          }
       responses:
         '200':
           description: The bookings.
