@@ -1,4 +1,4 @@
-import { countDays } from '@/utils/dates';
+import { countDays, getMonth } from '@/utils/dates';
 
 export type BookingDates = { checkIn: string; checkOut: string };
 
@@ -18,4 +18,8 @@ export function intersectsRange(
   lastDate: string,
 ): boolean {
   return checkIn <= lastDate && checkOut >= firstDate;
+}
+
+export function intersectsMonth({ checkIn, checkOut }: BookingDates, month: string): boolean {
+  return getMonth(checkIn) <= month && getMonth(checkOut) >= month;
 }

@@ -7,6 +7,7 @@ import utc from 'dayjs/plugin/utc';
 dayjs.extend(utc);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const MONTH_FORMAT = 'YYYY-MM';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -30,12 +31,21 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 export function addMonths(month: string, monthCount: number): string {
-  return dayjs.utc(month).add(monthCount, 'month').format('YYYY-MM');
+  return dayjs.utc(month).add(monthCount, 'month').format(MONTH_FORMAT);
+}
+
+export function setYear(month: string, year: number): string {
+  return dayjs.utc(month).year(year).format(MONTH_FORMAT);
 }
 
 /** Returns `endDate` minus `startDate` in days, negative when `endDate` is earlier. */
 export function countDays(startDate: string, endDate: string): number {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
+}
+
+/** Returns how many midnights have passed on the device since `timestampMs`. */
+export function countDaysSince(timestampMs: number): number {
+  return Math.max(countDays(toDeviceDate(timestampMs), toDeviceDate(Date.now())), 0);
 }
 
 export function countMonths(startMonth: string, endMonth: string): number {
@@ -65,6 +75,10 @@ export function getLastDate(month: string): string {
 export function isValidDate(value: string): boolean {
   const date = dayjs.utc(value);
   return date.isValid() && date.format(DATE_FORMAT) === value;
+}
+
+export function isValidMonth(value: string): boolean {
+  return isValidDate(getFirstDate(value));
 }
 
 export function listMonths(year: number): string[] {

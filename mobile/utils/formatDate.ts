@@ -69,9 +69,9 @@ export function formatDateRange(
     .join('');
 }
 
-/** "July 2027". */
-export function formatMonth(month: string): string {
-  return formatValue(month, { month: 'long', year: 'numeric' });
+/** "July 2027" or "Jul 2027". */
+export function formatMonth(month: string, length: NameLength = 'long'): string {
+  return formatValue(month, { month: length, year: 'numeric' });
 }
 
 /** "July" or "Jul". */

@@ -1,0 +1,22 @@
+import { Column, Columns } from '@/components/home/Columns';
+import { SetupPrompt } from '@/components/home/SetupPrompt';
+import { UpcomingBookings } from '@/components/home/UpcomingBookings';
+import { Screen } from '@/components/ui/Screen';
+import { useRefetchActiveQueries } from '@/hooks/useRefetchActiveQueries';
+
+export default function HomeScreen() {
+  const refetchQueries = useRefetchActiveQueries();
+
+  return (
+    <Screen wide onRefresh={refetchQueries}>
+      <Columns>
+        <Column>
+          <SetupPrompt />
+        </Column>
+        <Column>
+          <UpcomingBookings />
+        </Column>
+      </Columns>
+    </Screen>
+  );
+}

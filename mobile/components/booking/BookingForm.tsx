@@ -1,0 +1,99 @@
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+
+import type { BookingFormValues } from '@/components/booking/bookingFormValues';
+import { OwnerField } from '@/components/booking/OwnerField';
+import { QuoteBanner } from '@/components/booking/QuoteBanner';
+import { RangeCalendar } from '@/components/booking/RangeCalendar';
+import { showInCalendar } from '@/components/booking/showInCalendar';
+import { PropertyChips } from '@/components/property/PropertyChips';
+import { Banner } from '@/components/ui/Banner';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ListCard } from '@/components/ui/ListCard';
+import { Stepper } from '@/components/ui/Stepper';
+import { showToast } from '@/components/ui/Toast';
+import { AVAILABILITY_FIELDS, useBookingQuote } from '@/hooks/useBookingQuote';
+import { useCurrentGroup } from '@/hooks/useGroups';
+import type { Booking, Property } from '@/services/api/generated';
+import { isAdmin } from '@/utils/roles';
+
+type BookingFormProps = {
+  form: UseFormReturn<BookingFormValues>;
+  /** The properties to choose from, at least one. */
+  properties: Property[];
+  initialMonth?: string;
+  editedBooking?: Booking;
+  onSave: (values: BookingFormValues) => Promise<Booking>;
+};
+
+const MAX_GUESTS = 99;
+
+export function BookingForm({
+  form,
+  properties,
+  initialMonth,
+  editedBooking,
+  onSave,
+}: BookingFormProps) {
+  const { control } = form;
+  const group = useCurrentGroup();
+  const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  // The note is left out so that typing neither requests a quote nor renders the calendar.
+  const values = useWatch({ control, compute: ({ note, ...quotedValues }) => quotedValues });
+  const hasDates = values.checkOut !== '';
+  // A quote requested during a save would report an overlap with the saved booking itself.
+  const quote = useBookingQuote(
+    { ...values, bookingId: editedBooking?.id },
+    { enabled: hasDates && !isSubmitting && !isSubmitSuccessful },
+  );
+  const saveViolation = AVAILABILITY_FIELDS.map((name) => errors[name]?.message).find(Boolean);
+
+  function changeValues(changes: Partial<BookingFormValues>) {
+    form.setValues(changes, { shouldDirty: true });
+    form.clearErrors();
+  }
+
+  async function saveBooking(submittedValues: BookingFormValues) {
+    showInCalendar(await onSave(submittedValues));
+    showToast(editedBooking ? 'Stay updated' : 'Stay booked');
+  }
+
+  return (
+    <FormScreen
+      title={editedBooking ? 'Edit stay' : 'New stay'}
+      form={form}
+      onSubmit={saveBooking}
+      isSubmitDisabled={!hasDates}
+      fallbackHref="/calendar"
+    >
+      <PropertyChips
+        properties={properties}
+        selection={values.propertyId}
+        onPress={(propertyId) => changeValues({ propertyId })}
+      />
+      <RangeCalendar
+        property={properties.find(({ id }) => id === values.propertyId) ?? properties[0]}
+        selection={values}
+        onChange={changeValues}
+        initialMonth={initialMonth}
+        editedBooking={editedBooking}
+      />
+      {saveViolation ? (
+        <Banner tone="danger" title={saveViolation} />
+      ) : (
+        <QuoteBanner dates={values} quote={quote} />
+      )}
+      <ListCard>
+        <Stepper
+          label="Guests"
+          min={1}
+          max={MAX_GUESTS}
+          value={values.guests}
+          onChange={(guests) => changeValues({ guests })}
+        />
+      </ListCard>
+      <FormTextField control={control} name="note" label="Note" multiline />
+      {isAdmin(group) && <OwnerField control={control} editedBooking={editedBooking} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { showToast } from '@/components/ui/Toast';
+import { useCancelBooking } from '@/hooks/useBookings';
+import type { BookingEntry } from '@/utils/bookingEntries';
+import { formatDateRange } from '@/utils/formatDate';
+import { navigateBack } from '@/utils/navigation';
+
+export function CancelBookingButton({ booking }: { booking: BookingEntry }) {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const cancelBooking = useCancelBooking();
+  const dates = formatDateRange(booking.checkIn, booking.checkOut);
+
+  async function confirmCancellation() {
+    await cancelBooking.mutateAsync({ path: { bookingId: booking.id } });
+    showToast('Stay cancelled');
+    navigateBack('/calendar');
+  }
+
+  return (
+    <>
+      <Button variant="danger" label="Cancel stay" onPress={() => setIsDialogOpen(true)} />
+      <ConfirmDialog
+        isOpen={isDialogOpen}
+        title={booking.isOwn ? 'Cancel your stay?' : `Cancel ${booking.userDisplayName}’s stay?`}
+        message={`${dates} at ${booking.property.name} will be free for anyone in the family to book.`}
+        confirmLabel="Yes, cancel"
+        cancelLabel="Keep stay"
+        onConfirm={confirmCancellation}
+        onClose={() => setIsDialogOpen(false)}
+      />
+    </>
+  );
+}

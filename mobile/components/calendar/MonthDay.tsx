@@ -1,0 +1,50 @@
+import { Pressable, StyleSheet, Text } from 'react-native';
+
+import type { DayComponentProps } from '@/components/calendar/MonthList';
+import { getRowHeight, MAX_GRID_FONT_SCALE } from '@/components/calendar/monthMetrics';
+import { useMonthViewData } from '@/components/calendar/MonthViewContext';
+import { useTheme } from '@/theme';
+import { formatFullDate } from '@/utils/formatDate';
+
+const NUMBER_SIZE = 26;
+
+export function MonthDay({ date, state }: DayComponentProps) {
+  const { colors } = useTheme();
+  const { properties, today, onDayPress } = useMonthViewData();
+  if (!date) return null;
+
+  const isToday = date.dateString === today;
+  const fullDate = formatFullDate(date.dateString);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={isToday ? `Today, ${fullDate}` : fullDate}
+      accessibilityHint="Books a stay from this day"
+      aria-hidden={state === 'disabled'}
+      onPress={() => onDayPress(date.dateString)}
+      style={({ pressed }) => [
+        styles.cell,
+        { height: getRowHeight(properties.length), borderTopColor: colors.border },
+        pressed && { backgroundColor: colors.primaryTint },
+      ]}
+    >
+      <Text
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        style={[
+          styles.number,
+          { color: state === 'disabled' ? colors.textMuted : colors.text },
+          isToday && [styles.today, { backgroundColor: colors.primary, color: colors.onPrimary }],
+        ]}
+      >
+        {date.day}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignSelf: 'stretch', alignItems: 'center', borderTopWidth: 1, paddingTop: 1 },
+  number: { minWidth: NUMBER_SIZE, fontSize: 15, lineHeight: NUMBER_SIZE, textAlign: 'center' },
+  today: { borderRadius: NUMBER_SIZE / 2, fontWeight: '600', overflow: 'hidden' },
+});
