@@ -1,21 +1,20 @@
 import { router, useRootNavigationState } from 'expo-router';
-import { findFocusedRoute } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
 import { selectGroup, setReturnHref, useSessionStore } from '@/stores/session';
+import { getActiveLink } from '@/utils/activeLink';
 
 /** Remembers the link that launched the app when it turns out to need a sign-in. */
 export function useRememberLaunchLink(): void {
-  // The router's URL hooks do not know Android's launch link until its screen has rendered.
-  const [launchRoute] = useState(findFocusedRoute(useRootNavigationState()));
+  const [launchLink] = useState(getActiveLink(useRootNavigationState()));
   const needsSignIn = useSessionStore((state) => !state.session && !state.hasSignedOut);
 
   useEffect(() => {
-    if (!needsSignIn || !launchRoute?.path || launchRoute.name.startsWith('(auth)')) return;
-    const { groupId }: { groupId?: string } = launchRoute.params ?? {};
+    const { href, groupId, isPublic } = launchLink;
+    if (!needsSignIn || isPublic) return;
     if (groupId) selectGroup(groupId);
-    setReturnHref(launchRoute.path);
-  }, [needsSignIn, launchRoute]);
+    setReturnHref(href ?? null);
+  }, [needsSignIn, launchLink]);
 }
 
 /** Opens the remembered link, once. */

@@ -1,10 +1,12 @@
-import { Redirect, router, useGlobalSearchParams } from 'expo-router';
+import { Redirect, router } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, type ReactNode } from 'react';
 
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { CurrentGroupContext, useGroups } from '@/hooks/useGroups';
 import type { Group } from '@/services/api/generated';
 import { selectGroup, useSessionStore } from '@/stores/session';
+import { getActiveLink } from '@/utils/activeLink';
 
 import { PendingScreen } from './PendingScreen';
 
@@ -28,7 +30,7 @@ export function CurrentGroupProvider({ children }: { children: ReactNode }) {
 
 /** Returns the group that `?groupId=` names, else the last one selected, else the only one. */
 function useSelectedGroup(groups: Group[]): Group | undefined {
-  const { groupId: linkedGroupId } = useGlobalSearchParams<{ groupId?: string }>();
+  const linkedGroupId = useNavigationState((state) => getActiveLink(state).groupId);
   const selectedGroupId = useSessionStore((state) => state.selectedGroupId);
   const group =
     groups.find(({ id }) => id === linkedGroupId) ??
