@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Waits for the button with the accessible name `name`, and presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -8,4 +8,17 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 /** Waits for the field labelled `label`, and replaces its text. */
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Waits for the tab, segment, chip or option with the accessible name `name`, and presses it. */
+export async function pressControl(
+  role: 'tab' | 'radio' | 'checkbox',
+  name: string | RegExp,
+): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Waits for the switch with the accessible name `name`, and sets it to `value`. */
+export async function setSwitch(name: string | RegExp, value: boolean): Promise<void> {
+  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
 }

@@ -20,7 +20,7 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
-  default: jest.requireActual('./FakeModal').FakeModal,
+  default: jest.requireActual('./fakes/FakeModal').FakeModal,
 }));
 jest.mock('zustand', () => jest.requireActual('./fakes/zustand'));
 
