@@ -5,7 +5,6 @@ package testutil
 import (
 	"context"
 	"io"
-	"log/slog"
 	"net"
 	"net/http"
 	"testing"
@@ -34,7 +33,7 @@ type Server struct {
 	Config config.Config
 	DB     *gorm.DB
 	Clock  *clockwork.FakeClock
-	Mailer *fakes.FakeMailer
+	*fakes.Services
 
 	t          testing.TB
 	app        *server.Server
@@ -49,9 +48,9 @@ type Option func(settings *config.Config, deps *server.Dependencies)
 func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	s := &Server{
-		Clock:  clockwork.NewFakeClockAt(StartTime),
-		Mailer: fakes.NewFakeMailer(io.Discard),
-		t:      t,
+		Clock:    clockwork.NewFakeClockAt(StartTime),
+		Services: fakes.NewServices(io.Discard),
+		t:        t,
 	}
 	s.startInstance(CreateDatabase(t), options)
 	return s
@@ -93,12 +92,7 @@ func (s *Server) startInstance(databaseURL string, options []Option) {
 	s.DB, err = database.Open(databaseURL, s.Clock)
 	require.NoError(t, err)
 
-	deps := server.Dependencies{
-		DB:     s.DB,
-		Clock:  s.Clock,
-		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
-		Mailer: s.Mailer,
-	}
+	deps := s.BuildDependencies(s.DB, s.Clock, t.Output())
 	for _, option := range options {
 		option(&s.Config, &deps)
 	}

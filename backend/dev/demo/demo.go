@@ -1,0 +1,71 @@
+// Package demo fills an empty development database with a believable family. It works through the
+// API, so the data obeys every rule.
+package demo
+
+import (
+	"context"
+	"io"
+	"net/http"
+	"os"
+	"time"
+
+	"cloud.google.com/go/civil"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"kinstay/dev/fakes"
+	"kinstay/internal/api"
+	"kinstay/internal/auth"
+	"kinstay/internal/config"
+	"kinstay/internal/server"
+)
+
+// seeder holds what one seeding step leaves for the next. After a failed request, err is set and
+// later requests are not sent.
+type seeder struct {
+	handler  http.Handler
+	services *fakes.Services
+	clock    *fakes.OffsetClock
+	err      error
+
+	// now is the real time. A step moves clock back from it to write history.
+	now      time.Time
+	today    civil.Date
+	sessions map[Login]api.SignInResult
+
+	groupID   uuid.UUID
+	lakeHouse api.Property
+	skiCabin  api.Property
+}
+
+// SeedEmptyDatabase writes the demo data in one transaction, unless db already has a user.
+func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB) error {
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		userCount, err := gorm.G[auth.User](tx).Count(ctx, "*")
+		if err != nil || userCount > 0 {
+			return err
+		}
+		clock, services := fakes.NewOffsetClock(), fakes.NewServices(io.Discard)
+		app, err := server.New(settings, services.BuildDependencies(tx, clock, os.Stderr))
+		if err != nil {
+			return err
+		}
+
+		s := &seeder{
+			handler:  app.Handler,
+			services: services,
+			clock:    clock,
+			now:      clock.Now(),
+			today:    civil.DateOf(clock.Now()),
+			sessions: map[Login]api.SignInResult{},
+		}
+		s.seedGroup()
+		s.seedBookings()
+		if s.err != nil {
+			return s.err
+		}
+		// Whatever the demo history has made due goes to this server's silent fakes.
+		clock.SetNow(s.now)
+		return app.RunJobs(ctx)
+	})
+}
