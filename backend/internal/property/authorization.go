@@ -2,11 +2,13 @@ package property
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"kinstay/internal/apperror"
 	"kinstay/internal/database"
 	"kinstay/internal/group"
 )
@@ -31,4 +33,16 @@ func requireGroupAdmin(ctx context.Context, db *gorm.DB, userID, propertyID uuid
 		return Property{}, err
 	}
 	return property, membership.RequireAdmin()
+}
+
+// RequireManager returns a property provided that userID is its property admin or a group admin.
+func RequireManager(ctx context.Context, db *gorm.DB, userID, propertyID uuid.UUID, clauses ...clause.Expression) (Property, error) {
+	property, membership, err := RequireMember(ctx, db, userID, propertyID, clauses...)
+	if err != nil {
+		return Property{}, err
+	}
+	if !membership.HasRole(group.RoleAdmin) && !slices.Contains(membership.PropertyAdminOf, propertyID) {
+		return Property{}, apperror.Forbidden("Only an admin of " + property.Name + " can do that.")
+	}
+	return property, nil
 }

@@ -1,0 +1,32 @@
+package contracttest
+
+import (
+	"github.com/google/uuid"
+
+	"kinstay/internal/api"
+	"kinstay/internal/testutil"
+)
+
+var bookingRequestBuilders = map[string]requestBuilder{
+	"getBooking":    buildBookingRequest,
+	"cancelBooking": buildBookingRequest,
+	"listBookings": func(group *testutil.Group) request {
+		return request{pathValues: []any{group.ID}, query: "from=2027-07-01&to=2027-07-31"}
+	},
+	"quoteBooking": func(group *testutil.Group) request {
+		return request{pathValues: []any{group.ID}, body: group.NewBookingInput("2027-07-03", "2027-07-07")}
+	},
+	"createBooking": func(group *testutil.Group) request {
+		body := api.BookingCreation{ID: uuid.New(), BookingInput: group.NewBookingInput("2027-07-03", "2027-07-07")}
+		return request{pathValues: []any{group.ID}, body: body}
+	},
+	"updateBooking": func(group *testutil.Group) request {
+		update := buildBookingRequest(group)
+		update.body = api.BookingUpdate{Version: 1, BookingInput: group.NewBookingInput("2027-07-04", "2027-07-08")}
+		return update
+	},
+}
+
+func buildBookingRequest(group *testutil.Group) request {
+	return request{pathValues: []any{group.CreateBooking(group.Member, "2027-07-03", "2027-07-07").ID}}
+}

@@ -1,0 +1,87 @@
+package contracttest
+
+import (
+	"fmt"
+	"regexp"
+	"testing"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
+
+	contract "kinstay/api"
+	"kinstay/internal/testutil"
+)
+
+// publicOperationIDs need no session.
+var publicOperationIDs = []string{
+	"getHealth",
+	"previewInvite",
+	"requestSignIn",
+	"verifySignIn",
+}
+
+// accountOperationIDs need a session but no membership of a group.
+var accountOperationIDs = []string{
+	"acceptInvite",
+	"createGroup",
+	"getCurrentUser",
+	"listGroups",
+	"listReceivedInvites",
+	"openEventStream",
+	"signOut",
+	"updateCurrentUser",
+}
+
+// requestBuilders covers every other operation.
+var requestBuilders = lo.Assign(
+	bookingRequestBuilders,
+	groupRequestBuilders,
+	propertyRequestBuilders,
+)
+
+// requestBuilder creates in group whatever an operation needs, and returns a request that succeeds
+// for group.Admin, who is also the financial admin.
+type requestBuilder func(group *testutil.Group) request
+
+type request struct {
+	// pathValues replace the path's parameters, in order.
+	pathValues []any
+	query      string
+	body       any
+}
+
+type operation struct {
+	id     string
+	method string
+	path   string
+}
+
+var pathParameter = regexp.MustCompile(`\{\w+\}`)
+
+func listOperations(t *testing.T) []operation {
+	t.Helper()
+	document, err := contract.LoadDocument()
+	require.NoError(t, err)
+	var operations []operation
+	for path, pathItem := range document.Paths.Map() {
+		for method, definition := range pathItem.Operations() {
+			operations = append(operations, operation{id: definition.OperationID, method: method, path: path})
+		}
+	}
+	return operations
+}
+
+func (o operation) sendRequest(client *testutil.Client, r request) *testutil.Response {
+	path := fmt.Sprintf(pathParameter.ReplaceAllString(o.path, "%v"), r.pathValues...)
+	return client.SendJSON(o.method, path+"?"+r.query, r.body)
+}
+
+// buildGroupRequest serves the operations that take only a group ID.
+func buildGroupRequest(group *testutil.Group) request {
+	return request{pathValues: []any{group.ID}}
+}
+
+// buildPropertyRequest serves the operations that take only a property ID.
+func buildPropertyRequest(group *testutil.Group) request {
+	return request{pathValues: []any{group.Property.ID}}
+}
