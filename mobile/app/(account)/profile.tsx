@@ -40,7 +40,7 @@ export default function ProfileScreen() {
         isOpen={isConfirmingSignOut}
         title="Sign out?"
         message="What is saved on this device for offline use is erased. You sign in again with a code by email."
-        confirmLabel="Sign out"
+        confirmLabel="Yes, sign out"
         onConfirm={() => signOut.mutateAsync()}
         onClose={() => setIsConfirmingSignOut(false)}
       />

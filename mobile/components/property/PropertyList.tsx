@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,21 +7,14 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Property } from '@/services/api/generated';
 import { getCityName } from '@/utils/timeZones';
 
+import { NoPropertiesState } from './NoPropertiesState';
+
 /** Lists active properties, then archived ones. Each opens its editor. */
 export function PropertyList({ properties }: { properties: readonly Property[] }) {
   const activeProperties = properties.filter(({ archived }) => !archived);
   const archivedProperties = properties.filter(({ archived }) => archived);
 
-  if (properties.length === 0) {
-    return (
-      <EmptyState
-        icon="home"
-        title="Add your first property"
-        message="The lake house, cabin or farm that your family shares."
-        action={{ label: 'Add a property', onPress: () => router.push('/properties/new') }}
-      />
-    );
-  }
+  if (properties.length === 0) return <NoPropertiesState />;
   return (
     <>
       {activeProperties.map(renderProperty)}

@@ -19,7 +19,7 @@ export default function PropertiesScreen() {
           hasProperties && (
             <Button
               icon="add"
-              label="Add a property"
+              label="Add property"
               onPress={() => router.push('/properties/new')}
             />
           )
