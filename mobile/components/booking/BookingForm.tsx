@@ -1,3 +1,4 @@
+import { type ReactNode, useEffect } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 import type { BookingFormValues } from '@/components/booking/bookingFormValues';
@@ -23,6 +24,8 @@ type BookingFormProps = {
   properties: Property[];
   initialMonth?: string;
   editedBooking?: Booking;
+  /** Shown above the fields. */
+  banner?: ReactNode;
   onSave: (values: BookingFormValues) => Promise<Booking>;
 };
 
@@ -33,9 +36,10 @@ export function BookingForm({
   properties,
   initialMonth,
   editedBooking,
+  banner,
   onSave,
 }: BookingFormProps) {
-  const { control } = form;
+  const { control, clearErrors, setValues } = form;
   const group = useCurrentGroup();
   const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   // The note is left out so that typing neither requests a quote nor renders the calendar.
@@ -48,9 +52,11 @@ export function BookingForm({
   );
   const saveViolation = AVAILABILITY_FIELDS.map((name) => errors[name]?.message).find(Boolean);
 
+  // A different quote supersedes the reason for which the last save was refused.
+  useEffect(() => clearErrors(AVAILABILITY_FIELDS), [clearErrors, quote.data]);
+
   function changeValues(changes: Partial<BookingFormValues>) {
-    form.setValues(changes, { shouldDirty: true });
-    form.clearErrors();
+    setValues(changes, { shouldDirty: true });
   }
 
   async function saveBooking(submittedValues: BookingFormValues) {
@@ -66,6 +72,7 @@ export function BookingForm({
       isSubmitDisabled={!hasDates}
       fallbackHref="/calendar"
     >
+      {banner}
       <PropertyChips
         properties={properties}
         selection={values.propertyId}
