@@ -902,9 +902,11 @@ components:
         - booking.created
         - booking.updated
         - booking.cancelled
+        - bookingRule.updated
         - group.updated
         - member.updated
         - property.updated
+        - turn.open
     RealtimeEvent:
       type: object
       required: [type, groupId]
@@ -914,6 +916,8 @@ components:
         groupId:
           $ref: '#/components/schemas/Id'
         bookingId:
+          $ref: '#/components/schemas/Id'
+        ruleId:
           $ref: '#/components/schemas/Id'
   parameters:
     GroupId:

@@ -25,9 +25,11 @@ components:
         - booking.created
         - booking.updated
         - booking.cancelled
+        - bookingRule.updated
         - group.updated
         - member.updated
         - property.updated
+        - turn.open
     RealtimeEvent:
       type: object
       required: [type, groupId]
@@ -35,3 +37,4 @@ components:
         type: { $ref: '#/components/schemas/RealtimeEventType' }
         groupId: { $ref: '#/components/schemas/Id' }
         bookingId: { $ref: '#/components/schemas/Id' }
+        ruleId: { $ref: '#/components/schemas/Id' }

@@ -8,9 +8,11 @@ const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
   'booking.created': [...BOOKING_QUERIES, 'listProperties'],
   'booking.updated': BOOKING_QUERIES,
   'booking.cancelled': BOOKING_QUERIES,
+  'bookingRule.updated': ['quoteBooking'],
   'group.updated': ['listGroups'],
   'member.updated': [...BOOKING_QUERIES, 'listGroups', 'listMembers', 'listInvites'],
   'property.updated': ['listProperties'],
+  'turn.open': ['quoteBooking'],
 };
 
 /** Returns the queries that an event makes stale, or none for a newer server's unknown type. */

@@ -1,0 +1,1 @@
+DROP TABLE picking_groups, booking_rules;
