@@ -13,4 +13,6 @@ output-options:
   # Keeps the schemas of the excluded operations, which are plain Gin routes.
   skip-prune: true
   exclude-operation-ids:
+    - getMedia
     - openEventStream
+    - uploadMedia

@@ -32,6 +32,8 @@ type seeder struct {
 	now      time.Time
 	today    civil.Date
 	sessions map[Login]api.SignInResult
+	// pictureCount seeds the next generated picture.
+	pictureCount int
 
 	groupID   uuid.UUID
 	lakeHouse api.Property

@@ -27,6 +27,8 @@ type Config struct {
 	SessionSecret string `env:"SESSION_SECRET,notEmpty"`
 	// WebDirectory holds the web export that is served under /app/.
 	WebDirectory string `env:"WEB_DIRECTORY" envDefault:"web"`
+	// MediaDirectory holds the uploaded photos. Every instance needs the same one.
+	MediaDirectory string `env:"MEDIA_DIRECTORY" envDefault:"media"`
 	// TrustedProxies lists the IP addresses and CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 	// AllowedOrigins lists the CORS origins. It defaults to the origin of AppURL.

@@ -25,11 +25,13 @@ var accountOperationIDs = []string{
 	"acceptInvite",
 	"createGroup",
 	"getCurrentUser",
+	"getMedia",
 	"listGroups",
 	"listReceivedInvites",
 	"openEventStream",
 	"signOut",
 	"updateCurrentUser",
+	"uploadMedia",
 }
 
 // requestBuilders covers every other operation.

@@ -43,6 +43,8 @@ func newRouter(settings config.Config, logger *slog.Logger, features features) (
 	}
 	router := gin.New()
 	router.ContextWithFallback = true
+	// Uploads wait for conversion in temporary files, so that their number does not decide memory use.
+	router.MaxMultipartMemory = 0
 	if err := router.SetTrustedProxies(settings.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}

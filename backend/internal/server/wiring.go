@@ -9,6 +9,7 @@ import (
 	"kinstay/internal/config"
 	"kinstay/internal/group"
 	"kinstay/internal/invite"
+	"kinstay/internal/media"
 	"kinstay/internal/property"
 	"kinstay/internal/realtime"
 )
@@ -45,6 +46,7 @@ type features struct {
 
 func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) features {
 	db, clock := deps.DB, deps.Clock
+	mediaFiles := media.NewFileStore(settings.MediaDirectory)
 
 	sessions := auth.NewService(db, clock, deps.Mailer, settings)
 	groups := group.NewService(db)
@@ -52,6 +54,8 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	properties := property.NewService(db)
 	bookings := booking.NewService(db, clock)
 	accounts := account.NewService(db, clock, groups, bookings)
+	uploads := media.NewService(db, clock, mediaFiles)
+	mediaHandler := media.NewHandler(uploads)
 
 	return features{
 		sessions: sessions,
@@ -66,9 +70,12 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 		},
 		plainRoutes: []plainRoute{
 			{http.MethodGet, "/ws", realtime.NewHandler(hub, groups).OpenEventStream},
+			{http.MethodPost, "/media", mediaHandler.UploadMedia},
+			{http.MethodGet, "/media/:key", mediaHandler.GetMedia},
 		},
 		jobs: []job{
 			{"delete expired sign-in rows", "@hourly", sessions.DeleteExpiredRows},
+			{"delete unused uploads", "@every 1m", uploads.DeleteUnusedUploads},
 		},
 	}
 }

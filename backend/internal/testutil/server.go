@@ -52,15 +52,15 @@ func StartServer(t testing.TB, options ...Option) *Server {
 		Services: fakes.NewServices(io.Discard),
 		t:        t,
 	}
-	s.startInstance(CreateDatabase(t), options)
+	s.startInstance(CreateDatabase(t), t.TempDir(), options)
 	return s
 }
 
-// StartSecondInstance starts another server with the same database, clock and fakes.
+// StartSecondInstance starts another server with the same database, media, clock and fakes.
 func (s *Server) StartSecondInstance(options ...Option) *Server {
 	s.t.Helper()
 	second := *s
-	second.startInstance(s.Config.DatabaseURL, options)
+	second.startInstance(s.Config.DatabaseURL, s.Config.MediaDirectory, options)
 	return &second
 }
 
@@ -78,15 +78,16 @@ func (s *Server) RunJobs() {
 	assert.NoError(s.t, s.app.RunJobs(s.t.Context()))
 }
 
-func (s *Server) startInstance(databaseURL string, options []Option) {
+func (s *Server) startInstance(databaseURL, mediaDirectory string, options []Option) {
 	t := s.t
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	s.URL = "http://" + listener.Addr().String()
 	s.Config, err = config.Parse(map[string]string{
-		"DATABASE_URL":   databaseURL,
-		"PUBLIC_URL":     s.URL,
-		"SESSION_SECRET": "a-session-secret-that-only-tests-use",
+		"DATABASE_URL":    databaseURL,
+		"MEDIA_DIRECTORY": mediaDirectory,
+		"PUBLIC_URL":      s.URL,
+		"SESSION_SECRET":  "a-session-secret-that-only-tests-use",
 	})
 	require.NoError(t, err)
 	s.DB, err = database.Open(databaseURL, s.Clock)
