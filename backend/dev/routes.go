@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"kinstay/dev/fakes"
 	"kinstay/internal/server"
@@ -18,6 +19,14 @@ func addDevRoutes(app *server.Server, clock *fakes.OffsetClock, services *fakes.
 	router.Use(requireLoopback)
 	router.GET("/dev/mail", func(c *gin.Context) {
 		c.JSON(http.StatusOK, gin.H{"items": services.Mailer.ListMessages(strings.ToLower(c.Query("to")))})
+	})
+	router.GET("/dev/push", func(c *gin.Context) {
+		userID, err := uuid.Parse(c.Query("userId"))
+		if err != nil {
+			c.String(http.StatusUnprocessableEntity, "userId must be a UUID: %v", err)
+			return
+		}
+		c.JSON(http.StatusOK, gin.H{"items": services.PushSender.ListMessages(userID)})
 	})
 	router.PUT("/dev/clock", func(c *gin.Context) {
 		var body struct {

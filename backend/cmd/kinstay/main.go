@@ -16,6 +16,7 @@ import (
 	"kinstay/internal/config"
 	"kinstay/internal/database"
 	"kinstay/internal/mail"
+	"kinstay/internal/notification"
 	"kinstay/internal/server"
 )
 
@@ -51,11 +52,16 @@ func runServer(logger *slog.Logger) error {
 	}
 	defer database.Close(db)
 
+	pushSender, err := notification.NewWebhookSender(os.Getenv("PUSH_WEBHOOK_URL"), db, clock)
+	if err != nil {
+		return err
+	}
 	app, err := server.New(settings, server.Dependencies{
-		DB:     db,
-		Clock:  clock,
-		Logger: logger,
-		Mailer: mailer,
+		DB:         db,
+		Clock:      clock,
+		Logger:     logger,
+		Mailer:     mailer,
+		PushSender: pushSender,
 	})
 	if err != nil {
 		return err

@@ -38,13 +38,14 @@ func (input Input) applyTo(booking Booking) Booking {
 
 // Service reads and writes bookings.
 type Service struct {
-	db    *gorm.DB
-	clock clockwork.Clock
+	db       *gorm.DB
+	clock    clockwork.Clock
+	notifier Notifier
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clockwork.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, clock clockwork.Clock, notifier Notifier) *Service {
+	return &Service{db: db, clock: clock, notifier: notifier}
 }
 
 // CreateBooking creates a booking with the client's bookingID. When callerID has already created

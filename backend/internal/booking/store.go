@@ -9,6 +9,11 @@ import (
 	"kinstay/internal/realtime"
 )
 
+// Notifier records the notification of a stored change, in the change's transaction.
+type Notifier interface {
+	NotifyChange(ctx context.Context, tx *gorm.DB, change Change) error
+}
+
 // applyChange checks change and stores it. tx holds the lock on its property.
 func (s *Service) applyChange(ctx context.Context, tx *gorm.DB, change Change) error {
 	quote, err := s.quoteChange(ctx, tx, change)
@@ -25,6 +30,9 @@ func (s *Service) applyChange(ctx context.Context, tx *gorm.DB, change Change) e
 func (s *Service) storeChange(ctx context.Context, tx *gorm.DB, change Change) error {
 	change.Next.Version = change.Previous.Version + 1
 	if err := writeRow(ctx, tx, change); err != nil {
+		return err
+	}
+	if err := s.notifier.NotifyChange(ctx, tx, change); err != nil {
 		return err
 	}
 	event := api.RealtimeEvent{Type: getEventType(change), GroupID: change.Property.GroupID, BookingID: &change.Next.ID}

@@ -26,9 +26,12 @@ var accountOperationIDs = []string{
 	"createGroup",
 	"getCurrentUser",
 	"getMedia",
+	"getNotificationSettings",
 	"listGroups",
 	"listReceivedInvites",
 	"openEventStream",
+	"registerDevice",
+	"setNotificationPreference",
 	"signOut",
 	"updateCurrentUser",
 	"uploadMedia",
@@ -38,6 +41,7 @@ var accountOperationIDs = []string{
 var requestBuilders = lo.Assign(
 	bookingRequestBuilders,
 	groupRequestBuilders,
+	notificationRequestBuilders,
 	propertyRequestBuilders,
 )
 

@@ -15,6 +15,9 @@ import (
 // the foreign key checks of other transactions.
 var RowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
+// SkipLocked is RowLock for a job: it omits the rows that another instance is working on.
+var SkipLocked = clause.Locking{Strength: RowLock.Strength, Options: clause.LockingOptionsSkipLocked}
+
 // LockKey serializes the transactions that pass the same key, for work that has no row to lock.
 func LockKey(ctx context.Context, tx *gorm.DB, key string) error {
 	return gorm.G[any](tx).Exec(ctx, "SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", key)

@@ -15,6 +15,7 @@ import (
 
 	"kinstay/internal/config"
 	"kinstay/internal/mail"
+	"kinstay/internal/notification"
 	"kinstay/internal/realtime"
 )
 
@@ -32,6 +33,8 @@ type Dependencies struct {
 	Clock  clockwork.Clock
 	Logger *slog.Logger
 	Mailer mail.Mailer
+	// PushSender is nil when push is not set up.
+	PushSender notification.PushSender
 }
 
 // Server is the API, the WebSocket, the web app and the scheduled jobs.

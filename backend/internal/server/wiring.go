@@ -6,22 +6,25 @@ import (
 	"kinstay/internal/account"
 	"kinstay/internal/auth"
 	"kinstay/internal/booking"
+	"kinstay/internal/bookingnotification"
 	"kinstay/internal/config"
 	"kinstay/internal/group"
 	"kinstay/internal/invite"
 	"kinstay/internal/media"
+	"kinstay/internal/notification"
 	"kinstay/internal/property"
 	"kinstay/internal/realtime"
 )
 
 // The aliases give each embedded Handler its own field name.
 type (
-	accountHandler  = account.Handler
-	authHandler     = auth.Handler
-	bookingHandler  = booking.Handler
-	groupHandler    = group.Handler
-	inviteHandler   = invite.Handler
-	propertyHandler = property.Handler
+	accountHandler      = account.Handler
+	authHandler         = auth.Handler
+	bookingHandler      = booking.Handler
+	groupHandler        = group.Handler
+	inviteHandler       = invite.Handler
+	notificationHandler = notification.Handler
+	propertyHandler     = property.Handler
 )
 
 // handlers implements api.StrictServerInterface.
@@ -32,6 +35,7 @@ type handlers struct {
 	*groupHandler
 	*healthHandler
 	*inviteHandler
+	*notificationHandler
 	*propertyHandler
 }
 
@@ -52,10 +56,21 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	groups := group.NewService(db)
 	invites := invite.NewService(db, clock, deps.Mailer, settings.AppURL)
 	properties := property.NewService(db)
-	bookings := booking.NewService(db, clock)
+	bookingNotifications := bookingnotification.NewService(db, clock)
+	bookings := booking.NewService(db, clock, bookingNotifications)
 	accounts := account.NewService(db, clock, groups, bookings)
 	uploads := media.NewService(db, clock, mediaFiles)
 	mediaHandler := media.NewHandler(uploads)
+	notifications := notification.NewService(db, clock, notification.Options{
+		Logger:     deps.Logger,
+		Mailer:     deps.Mailer,
+		PushSender: deps.PushSender,
+		AppURL:     settings.AppURL,
+		Resolvers: map[notification.Event]notification.Resolver{
+			notification.EventNewBooking: notification.NewResolver(bookingNotifications.ResolveChange),
+			notification.EventDayBefore:  notification.NewResolver(bookingNotifications.ResolveReminder),
+		},
+	})
 
 	return features{
 		sessions: sessions,
@@ -66,6 +81,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			group.NewHandler(groups),
 			&healthHandler{db: db, hub: hub},
 			invite.NewHandler(invites),
+			notification.NewHandler(notifications),
 			property.NewHandler(properties, clock),
 		},
 		plainRoutes: []plainRoute{
@@ -76,6 +92,11 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 		jobs: []job{
 			{"delete expired sign-in rows", "@hourly", sessions.DeleteExpiredRows},
 			{"delete unused uploads", "@every 1m", uploads.DeleteUnusedUploads},
+			{"enqueue reminders", "* * * * *", bookingNotifications.EnqueueReminders},
+			{"dispatch notifications", "@every 2s", notifications.DispatchNotifications},
+			{"deliver pushes", "@every 2s", notifications.DeliverPushes},
+			{"deliver emails", "@every 2s", notifications.DeliverEmails},
+			{"delete expired notifications", "@hourly", notifications.DeleteExpiredRows},
 		},
 	}
 }
