@@ -32,7 +32,7 @@ func (s *Service) dispatchNext(ctx context.Context, tx *gorm.DB) (isEmpty bool, 
 	var deliveries []delivery
 	for userID, recipient := range recipients {
 		for _, channel := range recipient.Channels {
-			deliveries = append(deliveries, delivery{NotificationID: row.ID, UserID: userID, Channel: channel, DueAt: *row.DueAt})
+			deliveries = append(deliveries, delivery{NotificationID: row.ID, UserID: userID, Channel: channel})
 		}
 	}
 	if err := gorm.G[delivery](tx).CreateInBatches(ctx, &deliveries, insertBatchSize); err != nil {

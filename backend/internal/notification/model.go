@@ -76,8 +76,9 @@ type delivery struct {
 	NotificationID int64
 	UserID         uuid.UUID
 	Channel        channel
-	DueAt          time.Time
-	FailureCount   int
+	// DueAt is the zero time until an attempt has failed.
+	DueAt        time.Time
+	FailureCount int
 }
 
 func (delivery) TableName() string { return "notification_deliveries" }

@@ -34,7 +34,6 @@ type Notification struct {
 
 // Enqueue adds notifications to the outbox in one statement. They are due when tx commits.
 func Enqueue(ctx context.Context, tx *gorm.DB, notifications ...Notification) error {
-	now := tx.NowFunc()
 	rows := make([]outboxRow, len(notifications))
 	for index, notification := range notifications {
 		payload, err := json.Marshal(notification.Payload)
@@ -46,7 +45,8 @@ func Enqueue(ctx context.Context, tx *gorm.DB, notifications ...Notification) er
 			DeduplicationKey: notification.DeduplicationKey,
 			ActorID:          lo.EmptyableToPtr(notification.ActorID),
 			Payload:          payload,
-			DueAt:            &now,
+			// The zero time is due at once, even for an instance whose clock is behind this one's.
+			DueAt: &time.Time{},
 		}
 	}
 	return gorm.G[outboxRow](tx, clause.OnConflict{DoNothing: true}).CreateInBatches(ctx, &rows, insertBatchSize)
