@@ -144,6 +144,10 @@ components:
       type: object
       properties:
         violation: { $ref: '#/components/schemas/Error' }
+        seasons:
+          type: array
+          items: { $ref: '#/components/schemas/SeasonUsage' }
+          x-go-type-skip-optional-pointer: true
     Booking:
       type: object
       required:

@@ -72,7 +72,14 @@ func (h *Handler) QuoteBooking(ctx context.Context, request api.QuoteBookingRequ
 	if quote.Violation != nil {
 		response.Violation = quote.Violation.ToAPI()
 	}
+	for _, season := range quote.Seasons {
+		response.Seasons = append(response.Seasons, toAPISeasonUsage(season))
+	}
 	return response, nil
+}
+
+func toAPISeasonUsage(season SeasonUsage) api.SeasonUsage {
+	return api.SeasonUsage{RuleID: season.RuleID, Name: season.Name, NightCount: season.NightCount, MaxNightsPerPerson: season.MaxNightsPerPerson}
 }
 
 func toInput(body api.BookingInput) Input {

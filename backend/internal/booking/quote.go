@@ -17,6 +17,7 @@ import (
 type Quote struct {
 	// Violation is the rule that refuses the save, or nil.
 	Violation *apperror.Error
+	Seasons   []SeasonUsage
 }
 
 // QuoteBooking checks input as a new booking, or as an edit of bookingID when that is not uuid.Nil.
@@ -43,7 +44,11 @@ func (s *Service) quoteChange(ctx context.Context, db *gorm.DB, change Change) (
 	if violation, ok := apperror.As(err); ok && violation.Kind == apperror.KindInvalid {
 		return Quote{Violation: violation}, nil
 	}
-	return Quote{}, err
+	if err != nil || change.Next.Status == StatusCancelled {
+		return Quote{}, err
+	}
+	ruleResult, err := s.rules.CheckChange(ctx, db, change)
+	return Quote{Violation: ruleResult.Violation, Seasons: ruleResult.Seasons}, err
 }
 
 func checkChange(ctx context.Context, db *gorm.DB, change Change) error {

@@ -40,12 +40,13 @@ func (input Input) applyTo(booking Booking) Booking {
 type Service struct {
 	db       *gorm.DB
 	clock    clockwork.Clock
+	rules    RuleChecker
 	notifier Notifier
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clockwork.Clock, notifier Notifier) *Service {
-	return &Service{db: db, clock: clock, notifier: notifier}
+func NewService(db *gorm.DB, clock clockwork.Clock, rules RuleChecker, notifier Notifier) *Service {
+	return &Service{db: db, clock: clock, rules: rules, notifier: notifier}
 }
 
 // CreateBooking creates a booking with the client's bookingID. When callerID has already created

@@ -57,6 +57,11 @@ func (r BookingRule) GetNights() booking.NightRange {
 	return booking.NightRange{Start: r.SeasonStart, End: r.SeasonEnd.AddDays(1)}
 }
 
+// IsOpenToAll reports whether every member can book the season at now, without a window.
+func (r BookingRule) IsOpenToAll(now time.Time) bool {
+	return r.OpenAllAt == nil || !now.Before(*r.OpenAllAt)
+}
+
 // GetWindowStatus returns the status at now. A window includes its start and excludes its end.
 func (g PickingGroup) GetWindowStatus(now time.Time) string {
 	switch {

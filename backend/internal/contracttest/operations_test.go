@@ -40,6 +40,7 @@ var accountOperationIDs = []string{
 // requestBuilders covers every other operation.
 var requestBuilders = lo.Assign(
 	bookingRequestBuilders,
+	bookingRuleRequestBuilders,
 	groupRequestBuilders,
 	notificationRequestBuilders,
 	propertyRequestBuilders,

@@ -7,6 +7,7 @@ import (
 	"kinstay/internal/auth"
 	"kinstay/internal/booking"
 	"kinstay/internal/bookingnotification"
+	"kinstay/internal/bookingrule"
 	"kinstay/internal/config"
 	"kinstay/internal/group"
 	"kinstay/internal/invite"
@@ -21,6 +22,7 @@ type (
 	accountHandler      = account.Handler
 	authHandler         = auth.Handler
 	bookingHandler      = booking.Handler
+	bookingRuleHandler  = bookingrule.Handler
 	groupHandler        = group.Handler
 	inviteHandler       = invite.Handler
 	notificationHandler = notification.Handler
@@ -32,6 +34,7 @@ type handlers struct {
 	*accountHandler
 	*authHandler
 	*bookingHandler
+	*bookingRuleHandler
 	*groupHandler
 	*healthHandler
 	*inviteHandler
@@ -57,7 +60,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	invites := invite.NewService(db, clock, deps.Mailer, settings.AppURL)
 	properties := property.NewService(db)
 	bookingNotifications := bookingnotification.NewService(db, clock)
-	bookings := booking.NewService(db, clock, bookingNotifications)
+	bookings := booking.NewService(db, clock, bookingrule.Checker{}, bookingNotifications)
 	accounts := account.NewService(db, clock, groups, bookings)
 	uploads := media.NewService(db, clock, mediaFiles)
 	mediaHandler := media.NewHandler(uploads)
@@ -78,6 +81,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			account.NewHandler(accounts),
 			auth.NewHandler(sessions, invites),
 			booking.NewHandler(bookings),
+			bookingrule.NewHandler(bookingrule.NewService(db), clock),
 			group.NewHandler(groups),
 			&healthHandler{db: db, hub: hub},
 			invite.NewHandler(invites),

@@ -32,6 +32,11 @@ func FormatDate(date civil.Date) string {
 	return date.In(time.UTC).Format("Jan 2, 2006")
 }
 
+// FormatDateTime returns a wall-clock time such as "Jul 3, 2027 at 9:00 AM".
+func FormatDateTime(wallTime civil.DateTime) string {
+	return FormatDate(wallTime.Date) + wallTime.In(time.UTC).Format(" at 3:04 PM")
+}
+
 // FormatDateRange returns a range such as "Jul 3 – 7, 2027", without repeating its month or year.
 func FormatDateRange(start, end civil.Date) string {
 	startDay := start.In(time.UTC).Format("Jan 2")
