@@ -1,46 +1,11 @@
-import { StyleSheet } from 'react-native';
-
-import { spacing } from '@/theme';
-
-import { Field, useInputStyle, type FieldProps } from './Field';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
-type FieldButtonProps = FieldProps & {
-  valueText: string | undefined;
-  placeholder?: string;
-  icon?: IconName;
-  onPress: () => void;
-};
+import { Field, type FieldProps } from './Field';
+import { PickerButton, type PickerButtonProps } from './PickerButton';
 
 /** A field that shows its value and opens a picker when pressed. */
-export function FieldButton({
-  valueText,
-  placeholder = 'Choose',
-  icon = 'chevron-down',
-  onPress,
-  ...fieldProps
-}: FieldButtonProps) {
-  const inputStyle = useInputStyle(fieldProps.error);
-  const text = valueText ?? placeholder;
+export function FieldButton({ hint, ...buttonProps }: FieldProps & PickerButtonProps) {
   return (
-    <Field {...fieldProps}>
-      <Touchable
-        aria-label={`${fieldProps.label}: ${text}`}
-        onPress={() => onPress()}
-        style={[inputStyle, styles.button]}
-      >
-        <Text tone={valueText ? 'default' : 'muted'} numberOfLines={1} style={styles.value}>
-          {text}
-        </Text>
-        <Icon name={icon} size={18} tone="muted" />
-      </Touchable>
+    <Field label={buttonProps.label} hint={hint} error={buttonProps.error}>
+      <PickerButton {...buttonProps} />
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  value: { flex: 1 },
-});
