@@ -2,9 +2,13 @@
 package config
 
 import (
+	"cmp"
 	"fmt"
 	"net"
 	"net/url"
+	"os"
+	"path/filepath"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -25,13 +29,14 @@ type Config struct {
 	AppURL string `env:"APP_URL"`
 	// SessionSecret signs session tokens and keys the hashes of sign-in codes.
 	SessionSecret string `env:"SESSION_SECRET,notEmpty"`
-	// WebDirectory holds the web export that is served under /app/.
-	WebDirectory string `env:"WEB_DIRECTORY" envDefault:"web"`
+	// WebDirectory holds the web export that is served under /app/. It defaults to web/ beside the
+	// executable.
+	WebDirectory string `env:"WEB_DIRECTORY"`
 	// MediaDirectory holds the uploaded photos. Every instance needs the same one.
 	MediaDirectory string `env:"MEDIA_DIRECTORY" envDefault:"media"`
 	// TrustedProxies lists the IP addresses and CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
-	// AllowedOrigins lists the CORS origins. It defaults to the origin of AppURL.
+	// AllowedOrigins lists the CORS origins. It defaults to those of PublicURL and AppURL.
 	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`
 }
 
@@ -44,23 +49,39 @@ func Parse(environment map[string]string) (Config, error) {
 	if length := len(config.SessionSecret); length < minSessionSecretLength {
 		return Config{}, fmt.Errorf("SESSION_SECRET has %d characters; at least %d are required", length, minSessionSecretLength)
 	}
-
-	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
-	if _, err := ParseHTTPURL("PUBLIC_URL", config.PublicURL); err != nil {
+	if err := config.resolveURLs(); err != nil {
 		return Config{}, err
 	}
-	config.AppURL = strings.TrimRight(config.AppURL, "/")
-	if config.AppURL == "" {
-		config.AppURL = config.PublicURL + "/app"
-	}
-	appURL, err := ParseHTTPURL("APP_URL", config.AppURL)
-	if err != nil {
-		return Config{}, err
-	}
-	if len(config.AllowedOrigins) == 0 {
-		config.AllowedOrigins = []string{appURL.Scheme + "://" + appURL.Host}
+	if config.WebDirectory == "" {
+		executablePath, err := os.Executable()
+		if err != nil {
+			return Config{}, fmt.Errorf("find the default WEB_DIRECTORY: %w", err)
+		}
+		config.WebDirectory = filepath.Join(filepath.Dir(executablePath), "web")
 	}
 	return config, nil
+}
+
+// resolveURLs validates PublicURL and AppURL, and fills in the defaults that derive from them.
+func (c *Config) resolveURLs() error {
+	c.PublicURL = strings.TrimRight(c.PublicURL, "/")
+	publicURL, err := ParseHTTPURL("PUBLIC_URL", c.PublicURL)
+	if err != nil {
+		return err
+	}
+	if publicURL.Path != "" {
+		return fmt.Errorf("PUBLIC_URL has the path %q; the server must be at the root of its host", publicURL.Path)
+	}
+	c.AppURL = cmp.Or(strings.TrimRight(c.AppURL, "/"), c.PublicURL+"/app")
+	appURL, err := ParseHTTPURL("APP_URL", c.AppURL)
+	if err != nil {
+		return err
+	}
+	if len(c.AllowedOrigins) == 0 {
+		// A phone's WebSocket sends PublicURL as its origin.
+		c.AllowedOrigins = slices.Compact([]string{c.PublicURL, appURL.Scheme + "://" + appURL.Host})
+	}
+	return nil
 }
 
 // GetListenAddress returns Host and Port in the form that net.Listen takes.
