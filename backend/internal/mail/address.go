@@ -12,9 +12,14 @@ import (
 // part, a domain literal and a domain without a dot.
 var deliverableAddress = regexp.MustCompile(`^[^\s"(),:;<>@\[\\\]]+@[^\[\]]+\.[^\[\]]+$`)
 
+// formatCharacters are invisible, and come along with an address copied from a contact or a page.
+var formatCharacters = regexp.MustCompile(`\p{Cf}`)
+
 // NormalizeAddress returns the lower-case address in input, which may be padded or pasted as
 // "Name <address>". Its error names the request field "email".
 func NormalizeAddress(input string) (string, error) {
+	// A phone's keyboard types an apostrophe as ’.
+	input = strings.ReplaceAll(formatCharacters.ReplaceAllString(input, ""), "’", "'")
 	parsed, err := netmail.ParseAddress(strings.TrimPrefix(strings.TrimSpace(input), "mailto:"))
 	if err != nil || !deliverableAddress.MatchString(parsed.Address) {
 		return "", apperror.InvalidField("email", "Enter an email address like name@example.com.")

@@ -2,14 +2,21 @@ package mail
 
 import (
 	"context"
+	"encoding/base64"
 	"fmt"
 	netmail "net/mail"
+	"strings"
 	"time"
 
+	"github.com/samber/lo"
 	gomail "github.com/wneessen/go-mail"
 )
 
-const smtpTimeout = 10 * time.Second
+const (
+	smtpTimeout = 10 * time.Second
+	// runesPerEncodedWord keeps a word within the 75 characters of RFC 2047.
+	runesPerEncodedWord = 11
+)
 
 // SMTPConfig holds the settings of SMTPMailer.
 type SMTPConfig struct {
@@ -63,7 +70,7 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	if err := email.To(message.To); err != nil {
 		return fmt.Errorf("set recipient: %w", err)
 	}
-	email.Subject(message.Subject)
+	email.Subject(escapeEncodedWords(message.Subject))
 	email.SetBodyString(gomail.TypeTextPlain, message.Text)
 	email.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
 
@@ -75,4 +82,16 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 		return fmt.Errorf("send email through %s: %w", m.config.Host, err)
 	}
 	return nil
+}
+
+// escapeEncodedWords encodes a subject in which a mail client would decode "=?…?=". go-mail encodes
+// only a subject that is not plain ASCII.
+func escapeEncodedWords(subject string) string {
+	if !strings.Contains(subject, "=?") {
+		return subject
+	}
+	words := lo.Map(lo.ChunkString(subject, runesPerEncodedWord), func(chunk string, _ int) string {
+		return "=?UTF-8?b?" + base64.StdEncoding.EncodeToString([]byte(chunk)) + "?="
+	})
+	return strings.Join(words, " ")
 }
