@@ -43,7 +43,7 @@ func runDevServer() error {
 		return err
 	}
 	defer database.Close(db)
-	if err := demo.SeedEmptyDatabase(ctx, settings, db); err != nil {
+	if err := demo.SeedEmptyDatabase(ctx, settings, db, clock.Now()); err != nil {
 		return fmt.Errorf("seed demo data: %w", err)
 	}
 

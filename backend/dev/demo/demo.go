@@ -28,7 +28,7 @@ type seeder struct {
 	clock    *fakes.OffsetClock
 	err      error
 
-	// now is the real time. A step moves clock back from it to write history.
+	// now is the present. A step moves clock back from it to write history.
 	now      time.Time
 	today    civil.Date
 	sessions map[Login]api.SignInResult
@@ -40,14 +40,15 @@ type seeder struct {
 	skiCabin  api.Property
 }
 
-// SeedEmptyDatabase writes the demo data in one transaction, unless db already has a user.
-func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB) error {
+// SeedEmptyDatabase writes demo data around now in one transaction, unless db already has a user.
+func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB, now time.Time) error {
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		userCount, err := gorm.G[auth.User](tx).Count(ctx, "*")
 		if err != nil || userCount > 0 {
 			return err
 		}
 		clock, services := fakes.NewOffsetClock(), fakes.NewServices(io.Discard)
+		clock.SetNow(now)
 		app, err := server.New(settings, services.BuildDependencies(tx, clock, os.Stderr))
 		if err != nil {
 			return err
@@ -57,8 +58,8 @@ func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB)
 			handler:  app.Handler,
 			services: services,
 			clock:    clock,
-			now:      clock.Now(),
-			today:    civil.DateOf(clock.Now()),
+			now:      now,
+			today:    civil.DateOf(now),
 			sessions: map[Login]api.SignInResult{},
 		}
 		s.seedGroup()

@@ -94,3 +94,73 @@ func TestAdminBooksForAnotherMember(t *testing.T) {
 
 	assert.Equal(t, group.Member.ID, actual.UserID)
 }
+
+func TestMemberCannotBookForSomeoneElse(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	input := group.NewBookingInput("2027-07-03", "2027-07-07")
+	input.UserID = &group.Admin.ID
+
+	group.PostBooking(group.Member, input).RequireError(http.StatusForbidden, "forbidden")
+}
+
+func TestAdminCannotBookForANonMember(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	input := group.NewBookingInput("2027-07-03", "2027-07-07")
+	input.UserID = &group.Server.CreateOtherGroup().Member.ID
+
+	group.PostBooking(group.Admin, input).RequireFieldError("userId")
+}
+
+func TestBookingNeedsAPropertyOfTheGroupInItsPath(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	otherGroup := group.Server.CreateOtherGroup()
+	group.Member.AcceptInvite(otherGroup.CreateShareLink()).RequireStatus(http.StatusOK)
+
+	response := group.PostBooking(group.Member, otherGroup.NewBookingInput("2027-07-03", "2027-07-07"))
+
+	response.RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestIDOfAnotherUsersBookingIsAConflict(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	existing := group.CreateBooking(group.Admin, "2027-07-03", "2027-07-07")
+	creation := api.BookingCreation{ID: existing.ID, BookingInput: group.NewBookingInput("2027-07-03", "2027-07-07")}
+
+	group.Member.Post(group.BuildPath("bookings"), creation).RequireError(http.StatusConflict, "conflict")
+}
+
+func TestArchivedPropertyTakesNoNewBookings(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	group.PutArchived(group.Admin, true).RequireStatus(http.StatusNoContent)
+
+	response := group.PostBooking(group.Admin, group.NewBookingInput("2027-07-03", "2027-07-07"))
+
+	response.RequireError(http.StatusUnprocessableEntity, "property_archived")
+}
+
+func TestTodayIsThePropertysDate(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	input := group.NewBookingInput("2027-07-03", "2027-07-07")
+
+	group.Server.SetTime("2027-07-04T00:00:00-04:00")
+	group.PostBooking(group.Member, input).RequireError(http.StatusUnprocessableEntity, "past_nights")
+	group.Server.SetTime("2027-07-03T23:59:00-04:00")
+	group.PostBooking(group.Member, input).RequireStatus(http.StatusCreated)
+}
+
+func TestDatabaseRefusesOverlappingBookings(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	group.CreateBooking(group.Admin, "2027-07-03", "2027-07-07")
+	second := group.CreateBooking(group.Member, "2027-07-07", "2027-07-09")
+
+	err := group.Server.DB.Exec("UPDATE bookings SET check_in = '2027-07-06' WHERE id = ?", second.ID).Error
+
+	assert.ErrorContains(t, err, "bookings_no_overlap")
+}

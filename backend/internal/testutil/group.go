@@ -46,6 +46,12 @@ func (g *Group) BuildPath(collection string) string {
 	return fmt.Sprintf("/groups/%s/%s", g.ID, collection)
 }
 
+// ListGroups returns the user's groups, each with the user's roles in it.
+func (c *Client) ListGroups() []api.Group {
+	c.server.t.Helper()
+	return DecodeItems[api.Group](c.Get("/groups"))
+}
+
 // CreateShareLink creates an invite that anyone can accept.
 func (g *Group) CreateShareLink() api.Invite {
 	g.Server.t.Helper()
@@ -87,4 +93,10 @@ func (g *Group) CreateProperty(name, timezone string) api.Property {
 	g.Server.t.Helper()
 	body := api.PropertyInput{Name: name, Color: "#2563eb", Timezone: timezone}
 	return DecodeBody[api.Property](g.Admin.Post(g.BuildPath("properties"), body), http.StatusCreated)
+}
+
+// PutArchived sends actor's request to archive or restore g.Property.
+func (g *Group) PutArchived(actor *Client, archived bool) *Response {
+	g.Server.t.Helper()
+	return actor.Put("/properties/"+g.Property.ID.String()+"/archived", JSON{"archived": archived})
 }

@@ -35,9 +35,10 @@ type Server struct {
 	Clock  *clockwork.FakeClock
 	*fakes.Services
 
-	t          testing.TB
-	app        *server.Server
-	httpClient *http.Client
+	t           testing.TB
+	app         *server.Server
+	httpClient  *http.Client
+	cancelServe context.CancelFunc
 }
 
 // Option changes the settings or dependencies before the server is built.
@@ -78,6 +79,18 @@ func (s *Server) RunJobs() {
 	assert.NoError(s.t, s.app.RunJobs(s.t.Context()))
 }
 
+// WaitUntilReady waits for the realtime listener to connect.
+func (s *Server) WaitUntilReady() {
+	s.t.Helper()
+	require.Eventually(s.t, s.app.IsReady, WaitTimeout, time.Millisecond, "realtime listener did not connect")
+}
+
+// BeginShutdown does what SIGTERM does, without waiting for the server to stop.
+func (s *Server) BeginShutdown() {
+	s.httpClient.CloseIdleConnections()
+	s.cancelServe()
+}
+
 func (s *Server) startInstance(databaseURL, mediaDirectory string, options []Option) {
 	t := s.t
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
@@ -101,14 +114,15 @@ func (s *Server) startInstance(databaseURL, mediaDirectory string, options []Opt
 	require.NoError(t, err)
 
 	s.httpClient = &http.Client{Timeout: WaitTimeout, Transport: &http.Transport{MaxIdleConnsPerHost: 100}}
-	ctx, stop := context.WithCancel(context.Background())
+	// t.Context() alone would end before the clean-ups that still use the server.
+	ctx, cancel := context.WithCancel(context.WithoutCancel(t.Context()))
+	s.cancelServe = cancel
 	serveErr := make(chan error, 1)
 	go func() { serveErr <- s.app.Serve(ctx, listener) }()
 	t.Cleanup(func() {
-		s.httpClient.CloseIdleConnections()
-		stop()
+		s.BeginShutdown()
 		assert.NoError(t, <-serveErr)
 		assert.NoError(t, database.Close(s.DB))
 	})
-	require.Eventually(t, s.app.IsReady, WaitTimeout, time.Millisecond, "realtime listener did not connect")
+	s.WaitUntilReady()
 }
