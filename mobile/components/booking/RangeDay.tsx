@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { DayButton } from '@/components/calendar/DayButton';
 import type { DayComponentProps } from '@/components/calendar/MonthList';
 import { MAX_GRID_FONT_SCALE } from '@/components/calendar/monthMetrics';
-import { Touchable } from '@/components/ui/Touchable';
 import type { Booking } from '@/services/api/generated';
 import { sizes, useTheme } from '@/theme';
 import { type BookingDates, includesNight } from '@/utils/bookingDates';
@@ -46,10 +46,11 @@ export function RangeDay({ date: day }: DayComponentProps) {
   ];
 
   return (
-    <Touchable
+    <DayButton
+      date={date}
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onDayPress(date)}
-      style={styles.cell}
+      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
       {isInRange && (
         <View
@@ -75,7 +76,7 @@ export function RangeDay({ date: day }: DayComponentProps) {
           {day.day}
         </Text>
       </View>
-    </Touchable>
+    </DayButton>
   );
 }
 
@@ -86,6 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  pressed: { opacity: 0.6 },
   band: { position: 'absolute', left: 0, right: 0, height: CIRCLE_SIZE },
   bandStart: { left: '50%' },
   bandEnd: { right: '50%' },

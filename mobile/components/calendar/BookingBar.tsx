@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type DimensionValue, Pressable, StyleSheet, Text } from 'react-native';
 
 import { MAX_GRID_FONT_SCALE } from '@/components/calendar/monthMetrics';
-import { useTheme } from '@/theme';
+import { useMonthViewData } from '@/components/calendar/MonthViewContext';
 import type { BarSegment } from '@/utils/barSegments';
 import { type BookingEntry, describeBooking } from '@/utils/bookingEntries';
 import { DAYS_PER_WEEK } from '@/utils/dates';
@@ -18,9 +18,10 @@ function toPercentage(dayCount: number): DimensionValue {
 }
 
 export function BookingBar({ segment, top, height }: BookingBarProps) {
-  const { colors } = useTheme();
+  const { colors } = useMonthViewData();
   const { booking, start, end, hasCheckIn, hasCheckOut } = segment;
   const dayCount = end - start;
+  const isHalfDay = dayCount < 1;
   const initials = getInitials(booking.userDisplayName);
 
   return (
@@ -39,13 +40,14 @@ export function BookingBar({ segment, top, height }: BookingBarProps) {
         },
         hasCheckIn && styles.checkIn,
         hasCheckOut && styles.checkOut,
-        dayCount < 1 && styles.halfDay,
+        isHalfDay && styles.halfDay,
         pressed && styles.pressed,
       ]}
     >
       <Text
         numberOfLines={1}
-        maxFontSizeMultiplier={dayCount < 1 ? 1 : MAX_GRID_FONT_SCALE}
+        adjustsFontSizeToFit={isHalfDay}
+        maxFontSizeMultiplier={isHalfDay ? 1 : MAX_GRID_FONT_SCALE}
         style={[styles.label, { color: colors.onProperty }]}
       >
         {booking.isOwn && dayCount > 1 ? `${initials} · You` : initials}

@@ -1,27 +1,27 @@
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
+import { DayButton } from '@/components/calendar/DayButton';
 import type { DayComponentProps } from '@/components/calendar/MonthList';
 import { getRowHeight, MAX_GRID_FONT_SCALE } from '@/components/calendar/monthMetrics';
 import { useMonthViewData } from '@/components/calendar/MonthViewContext';
-import { useTheme } from '@/theme';
 import { formatFullDate } from '@/utils/formatDate';
 
 const NUMBER_SIZE = 26;
 
 export function MonthDay({ date, state }: DayComponentProps) {
-  const { colors } = useTheme();
-  const { properties, today, onDayPress } = useMonthViewData();
+  const { properties, today, colors, onDayPress } = useMonthViewData();
   if (!date) return null;
 
+  const isExtraDay = state === 'disabled';
   const isToday = date.dateString === today;
   const fullDate = formatFullDate(date.dateString);
 
   return (
-    <Pressable
-      role="button"
+    <DayButton
+      date={date.dateString}
+      isExtraDay={isExtraDay}
       aria-label={isToday ? `Today, ${fullDate}` : fullDate}
       accessibilityHint="Books a stay from this day"
-      aria-hidden={state === 'disabled'}
       onPress={() => onDayPress(date.dateString)}
       style={({ pressed }) => [
         styles.cell,
@@ -33,13 +33,13 @@ export function MonthDay({ date, state }: DayComponentProps) {
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         style={[
           styles.number,
-          { color: state === 'disabled' ? colors.textMuted : colors.text },
+          { color: isExtraDay ? colors.textMuted : colors.text },
           isToday && [styles.today, { backgroundColor: colors.primary, color: colors.onPrimary }],
         ]}
       >
         {date.day}
       </Text>
-    </Pressable>
+    </DayButton>
   );
 }
 

@@ -27,11 +27,11 @@ export type MonthListProps = {
   testID: string;
 };
 
-// `dayTextColor` is used only by the list's placeholder page, which would print an ISO date.
 const listTheme = {
   calendarBackground: 'transparent',
-  dayTextColor: 'transparent',
   weekVerticalMargin: 0,
+  // A page that is not drawn yet prints an ISO date. `visibility` applies only in a browser.
+  'stylesheet.calendar-list.main': { placeholderText: { opacity: 0, visibility: 'hidden' } },
 };
 
 function EmptyOverlay() {

@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { MonthBars } from '@/components/calendar/MonthBars';
 import type { OverlayComponentProps } from '@/components/calendar/MonthList';
-import { VisibleMonthContext } from '@/components/calendar/MonthViewContext';
+import { VisibleMonthContext } from '@/components/calendar/VisibleMonthContext';
 import { getMonth } from '@/utils/dates';
+
+// `inert` also removes the children from a browser's tab order.
+const HIDDEN_PROPS = { 'aria-hidden': true, inert: true };
 
 /** The layer above one month's days, for whatever spans several of them. */
 export function MonthOverlay({ current }: OverlayComponentProps) {
@@ -12,7 +15,7 @@ export function MonthOverlay({ current }: OverlayComponentProps) {
   const isVisible = use(VisibleMonthContext) === month;
 
   return (
-    <View aria-hidden={!isVisible} style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View {...(!isVisible && HIDDEN_PROPS)} style={[StyleSheet.absoluteFill, styles.overlay]}>
       <MonthBars month={month} />
     </View>
   );

@@ -4,14 +4,11 @@ import { MonthDay } from '@/components/calendar/MonthDay';
 import { getRowHeight } from '@/components/calendar/monthMetrics';
 import { MonthOverlay } from '@/components/calendar/MonthOverlay';
 import { MonthPager } from '@/components/calendar/MonthPager';
-import {
-  MonthViewContext,
-  type MonthViewData,
-  VisibleMonthContext,
-} from '@/components/calendar/MonthViewContext';
+import { MonthViewContext, type MonthViewData } from '@/components/calendar/MonthViewContext';
+import { useTheme } from '@/theme';
 import { getMonthRange } from '@/utils/monthRange';
 
-type MonthViewProps = MonthViewData & {
+type MonthViewProps = Omit<MonthViewData, 'colors'> & {
   month: string;
   onMonthChange: (month: string) => void;
 };
@@ -24,25 +21,24 @@ export function MonthView({
   today,
   onDayPress,
 }: MonthViewProps) {
+  const { colors } = useTheme();
   const data = useMemo(
-    () => ({ bookings, properties, today, onDayPress }),
-    [bookings, properties, today, onDayPress],
+    () => ({ bookings, properties, today, colors, onDayPress }),
+    [bookings, properties, today, colors, onDayPress],
   );
 
   return (
     <MonthViewContext value={data}>
-      <VisibleMonthContext value={month}>
-        <MonthPager
-          testID="month-view"
-          month={month}
-          monthRange={getMonthRange(today)}
-          onMonthChange={onMonthChange}
-          rowHeight={getRowHeight(properties.length)}
-          dayComponent={MonthDay}
-          overlayComponent={MonthOverlay}
-          hideExtraDays={false}
-        />
-      </VisibleMonthContext>
+      <MonthPager
+        testID="month-view"
+        month={month}
+        monthRange={getMonthRange(today)}
+        onMonthChange={onMonthChange}
+        rowHeight={getRowHeight(properties.length)}
+        dayComponent={MonthDay}
+        overlayComponent={MonthOverlay}
+        hideExtraDays={false}
+      />
     </MonthViewContext>
   );
 }

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { Property } from '@/services/api/generated';
+import type { Colors } from '@/theme';
 import type { BookingEntry } from '@/utils/bookingEntries';
 
 export type MonthViewData = {
@@ -8,14 +9,13 @@ export type MonthViewData = {
   /** One lane each, in this order. */
   properties: Property[];
   today: string;
+  /** Passed down so that a hundred days and bars do not each subscribe to the theme. */
+  colors: Colors;
   onDayPress: (date: string) => void;
 };
 
 // react-native-calendars instantiates days and overlays itself and passes them no custom props.
 export const MonthViewContext = createContext<MonthViewData | null>(null);
-
-// Separate from `MonthViewContext` so that a swipe does not render every day again.
-export const VisibleMonthContext = createContext('');
 
 export function useMonthViewData(): MonthViewData {
   const data = use(MonthViewContext);

@@ -32,5 +32,5 @@ export const YearView = memo(function YearView({ year, onMonthPress, ...data }: 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 6, paddingTop: spacing.xs },
   cell: { width: '33.33%', paddingHorizontal: 6 },
-  wideCell: { width: '25%', padding: 10 },
+  wideCell: { width: '25%', paddingHorizontal: 10, paddingTop: spacing.xs },
 });

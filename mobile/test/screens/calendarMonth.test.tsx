@@ -155,3 +155,12 @@ test('another member’s new booking appears on its event', async () => {
 
   expect(await screen.findByText('Jonas Lindqvist')).toBeOnTheScreen();
 });
+
+test('a screen reader reaches only the days of the month on screen', async () => {
+  await renderApp('/calendar');
+
+  await swipeToNextMonth();
+  await screen.findByText('Stays in August');
+
+  expect(screen.getAllByHintText('Books a stay from this day')).toHaveLength(31);
+});
