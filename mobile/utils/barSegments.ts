@@ -19,17 +19,28 @@ export function layoutBarSegments<T extends BookingDates>(
   bookings: readonly T[],
   weekStarts: readonly string[],
 ): BarSegment<T>[] {
-  return weekStarts.flatMap((weekStart, weekIndex) => {
-    const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
-    return bookings
-      .filter((booking) => intersectsRange(booking, weekStart, weekEnd))
-      .map((booking) => ({
+  const firstDate = weekStarts[0];
+  const lastDate = addDays(firstDate, weekStarts.length * DAYS_PER_WEEK - 1);
+  const bars = bookings
+    .filter((booking) => intersectsRange(booking, firstDate, lastDate))
+    .map((booking) => ({
+      booking,
+      start: countDays(firstDate, booking.checkIn) + MIDDAY_OFFSET,
+      end: countDays(firstDate, booking.checkOut) + MIDDAY_OFFSET,
+    }));
+
+  return weekStarts.flatMap((_, weekIndex) => {
+    const rowStart = weekIndex * DAYS_PER_WEEK;
+    const rowEnd = rowStart + DAYS_PER_WEEK;
+    return bars
+      .filter(({ start, end }) => start < rowEnd && end > rowStart)
+      .map(({ booking, start, end }) => ({
         booking,
         weekIndex,
-        start: Math.max(countDays(weekStart, booking.checkIn) + MIDDAY_OFFSET, 0),
-        end: Math.min(countDays(weekStart, booking.checkOut) + MIDDAY_OFFSET, DAYS_PER_WEEK),
-        hasCheckIn: booking.checkIn >= weekStart,
-        hasCheckOut: booking.checkOut <= weekEnd,
+        start: Math.max(start, rowStart) - rowStart,
+        end: Math.min(end, rowEnd) - rowStart,
+        hasCheckIn: start > rowStart,
+        hasCheckOut: end < rowEnd,
       }));
   });
 }

@@ -70,6 +70,7 @@ export function BookingForm({
       form={form}
       onSubmit={saveBooking}
       isSubmitDisabled={!hasDates}
+      errorMessage={saveViolation}
       fallbackHref="/calendar"
     >
       {banner}
@@ -85,11 +86,7 @@ export function BookingForm({
         initialMonth={initialMonth}
         editedBooking={editedBooking}
       />
-      {saveViolation ? (
-        <Banner tone="danger" title={saveViolation} />
-      ) : (
-        <QuoteBanner dates={values} quote={quote} />
-      )}
+      {!saveViolation && <QuoteBanner dates={values} quote={quote} />}
       <ListCard>
         <Stepper
           label="Guests"

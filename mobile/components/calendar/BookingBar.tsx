@@ -46,9 +46,8 @@ export function BookingBar({ segment, top, height }: BookingBarProps) {
     >
       <Text
         numberOfLines={1}
-        adjustsFontSizeToFit={isHalfDay}
         maxFontSizeMultiplier={isHalfDay ? 1 : MAX_GRID_FONT_SCALE}
-        style={[styles.label, { color: colors.onProperty }]}
+        style={[styles.label, isHalfDay && styles.halfDayLabel, { color: colors.onProperty }]}
       >
         {booking.isOwn && dayCount > 1 ? `${initials} · You` : initials}
       </Text>
@@ -71,4 +70,5 @@ const styles = StyleSheet.create({
   halfDay: { alignItems: 'center', paddingLeft: 0 },
   pressed: { opacity: 0.7 },
   label: { fontSize: 11, fontWeight: '700' },
+  halfDayLabel: { fontSize: 10, letterSpacing: -0.2 },
 });

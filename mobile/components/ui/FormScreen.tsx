@@ -20,6 +20,8 @@ type FormScreenProps<Values extends FieldValues> = {
   onSubmit: (values: Values) => Promise<unknown>;
   submitLabel?: string;
   isSubmitDisabled?: boolean;
+  /** The error of a field that may be scrolled out of view, to show above the button. */
+  errorMessage?: string;
   /** Content at the left of the submit button, such as a total. */
   summary?: ReactNode;
   fallbackHref?: Href;
@@ -34,6 +36,7 @@ export function FormScreen<Values extends FieldValues>({
   onSubmit,
   submitLabel = 'Save',
   isSubmitDisabled,
+  errorMessage,
   summary,
   fallbackHref,
   headerAction,
@@ -43,6 +46,7 @@ export function FormScreen<Values extends FieldValues>({
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control: form.control,
   });
+  const footerError = errors.root?.message ?? errorMessage;
 
   return (
     <Screen
@@ -57,7 +61,7 @@ export function FormScreen<Values extends FieldValues>({
       contentStyle={styles.content}
       footer={
         <>
-          {errors.root?.message ? <Banner tone="danger" title={errors.root.message} /> : null}
+          {footerError ? <Banner tone="danger" title={footerError} /> : null}
           <View style={styles.footerRow}>
             {summary ? <View style={styles.fill}>{summary}</View> : null}
             <Button
