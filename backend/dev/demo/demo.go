@@ -64,6 +64,7 @@ func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB,
 		}
 		s.seedGroup()
 		s.seedBookings()
+		s.seedBookingRules()
 		if s.err != nil {
 			return s.err
 		}

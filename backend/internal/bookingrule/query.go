@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"kinstay/internal/booking"
 	"kinstay/internal/database"
@@ -24,7 +23,10 @@ func (s *Service) ListRules(ctx context.Context, callerID, groupID uuid.UUID) ([
 	if _, err := group.RequireMembership(ctx, s.db, callerID, groupID); err != nil {
 		return nil, err
 	}
-	return queryDetails(s.db).Where(`"Property".group_id = ?`, groupID).Order(`season_start, "Property".sort_order`).Find(ctx)
+	return queryDetails(s.db).
+		Where("property_id IN (SELECT id FROM properties WHERE group_id = ?)", groupID).
+		Order("season_start, property_id").
+		Find(ctx)
 }
 
 // GetRule returns a rule and everyone who holds nights in its season, by name.
@@ -66,7 +68,7 @@ func getDetails(ctx context.Context, db *gorm.DB, ruleID uuid.UUID) (BookingRule
 
 // queryDetails selects rules with Property and PickingGroups.
 func queryDetails(db *gorm.DB) gorm.ChainInterface[BookingRule] {
-	return gorm.G[BookingRule](db).Joins(clause.Has("Property"), nil).Preload("PickingGroups", sortPickingGroups)
+	return gorm.G[BookingRule](db).Preload("Property", nil).Preload("PickingGroups", sortPickingGroups)
 }
 
 // queryOverlapping selects a property's rules whose season has any of nights, earliest first.

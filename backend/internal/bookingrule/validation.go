@@ -67,8 +67,8 @@ func (r BookingRule) checkPickingGroup(index int) error {
 		return apperror.InvalidField(buildGroupField(index, "id"), "This group is in the list twice.")
 	case len(current.MemberIDs) == 0:
 		return apperror.InvalidField(buildGroupField(index, "memberIds"), "Choose at least one person.")
-	case index > 0 && !current.WindowStart.After(earlierGroups[index-1].WindowStart):
-		message := fmt.Sprintf("This turn must open after the one before it, which opens on %s.", r.formatTime(earlierGroups[index-1].WindowStart))
+	case index > 0 && current.WindowStart.Before(earlierGroups[index-1].WindowStart):
+		message := fmt.Sprintf("This turn can’t open before the one above it, on %s.", r.formatTime(earlierGroups[index-1].WindowStart))
 		return apperror.InvalidField(buildGroupField(index, "windowStart"), message)
 	case !current.WindowEnd.After(current.WindowStart):
 		return apperror.InvalidField(buildGroupField(index, "windowEnd"), "A turn must close after it opens.")
