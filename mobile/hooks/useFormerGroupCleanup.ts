@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useGroups } from '@/hooks/useGroups';
 import type { Group } from '@/services/api/generated';
+import { clearImageCache } from '@/services/media/imageCache';
 
 /** Erases a group's cached data as soon as the user no longer belongs to it. */
 export function useFormerGroupCleanup(): void {
@@ -15,6 +16,7 @@ export function useFormerGroupCleanup(): void {
     const groupIds = groups.map((group) => group.id);
     if (previousGroups.current.some((group) => !groupIds.includes(group.id))) {
       void queryClient.resetQueries({ predicate: (query) => !isKnownReadable(query, groupIds) });
+      void clearImageCache();
     }
     previousGroups.current = groups;
   }, [queryClient, groups]);

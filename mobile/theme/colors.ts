@@ -59,6 +59,9 @@ export const darkColors: Colors = {
 
 export const logoColors = { background: '#0066d6', roof: '#ffffff', accent: '#ffd166' };
 
+/** For what is drawn on or around a photo, which looks the same in both themes. */
+export const photoColors = { background: '#000000', scrim: '#00000099', onScrim: '#ffffff' };
+
 export const propertyColors = [
   { value: '#2563eb', label: 'Blue' },
   { value: '#047857', label: 'Green' },

@@ -1,4 +1,4 @@
-export { getTintColor, getToneColors, logoColors, propertyColors } from './colors';
+export { getTintColor, getToneColors, logoColors, photoColors, propertyColors } from './colors';
 export type { Colors, Tone } from './colors';
 export { centeredColumn, radius, sizes, spacing, typography } from './metrics';
-export { useTheme } from './useTheme';
+export { SchemeOverrideContext, useTheme } from './useTheme';

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { clearImageCache } from '@/services/media/imageCache';
 import { useIsSignedIn } from '@/stores/session';
 
 import { SessionEffects } from './SessionEffects';
@@ -15,6 +16,10 @@ export function RootNavigator() {
   useEffect(() => {
     if (!isRestoring) SplashScreen.hide();
   }, [isRestoring]);
+
+  useEffect(() => {
+    if (!isSignedIn) void clearImageCache();
+  }, [isSignedIn]);
 
   if (isRestoring) return null;
 

@@ -3,12 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { radius, useTheme } from '@/theme';
 import { getInitials } from '@/utils/initials';
 
+import { ServerImage } from './ServerImage';
 import { Text } from './Text';
 
-type AvatarProps = { name: string; size?: number };
+type AvatarProps = {
+  name: string;
+  /** The person's `avatarUrl`. */
+  url?: string;
+  size?: number;
+};
 
-/** A person's initials on a circle, hidden from screen readers because the name is beside it. */
-export function Avatar({ name, size = 36 }: AvatarProps) {
+/** A person's photo or initials, hidden from screen readers because the name is beside it. */
+export function Avatar({ name, url, size = 36 }: AvatarProps) {
   const { colors } = useTheme();
   return (
     <View
@@ -23,6 +29,7 @@ export function Avatar({ name, size = 36 }: AvatarProps) {
       >
         {getInitials(name)}
       </Text>
+      {url ? <ServerImage path={url} /> : null}
     </View>
   );
 }

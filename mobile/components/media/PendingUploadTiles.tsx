@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import { photoColors, spacing } from '@/theme';
+
+import { RemovableTile } from './RemovableTile';
+
+/** One tile for each pending upload, with its progress or Retry. */
+export function PendingUploadTiles({ uploads }: { uploads: PhotoUploads }) {
+  return uploads.pendingUploads.map((upload) => {
+    const { uri, fileName } = upload.photo;
+    return (
+      <RemovableTile
+        key={upload.id}
+        name={fileName}
+        onRemove={() => uploads.removeUpload(upload.id)}
+      >
+        <Image source={uri} alt="" style={StyleSheet.absoluteFill} />
+        {upload.errorMessage ? (
+          <Touchable
+            aria-label={`Retry ${fileName}`}
+            onPress={() => uploads.retryUpload(upload)}
+            style={styles.scrim}
+          >
+            <Icon name="refresh" size={22} color={photoColors.onScrim} />
+            <Text bold variant="caption" color={photoColors.onScrim}>
+              Retry
+            </Text>
+          </Touchable>
+        ) : (
+          <View style={styles.scrim}>
+            <ProgressBar
+              label={`Uploading ${fileName}`}
+              value={upload.progress}
+              max={1}
+              style={styles.progress}
+            />
+          </View>
+        )}
+      </RemovableTile>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: photoColors.scrim,
+  },
+  progress: { alignSelf: 'stretch', height: 6, marginHorizontal: spacing.md },
+});

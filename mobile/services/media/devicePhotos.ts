@@ -1,0 +1,43 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { parseExifDateTime } from '@/utils/exif';
+
+import type { ImageSize, PickResult } from './types';
+
+/** Opens the photo library. A cancelled picker returns no photos. */
+export async function pickDevicePhotos(maxCount: number): Promise<PickResult> {
+  const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
+  if (!granted) return { photos: [], isPermissionDenied: true };
+
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+    exif: true,
+  });
+  const photos = (assets ?? []).map(({ uri, fileName, mimeType, fileSize, exif }, index) => ({
+    uri,
+    fileName: fileName ?? `Photo ${index + 1}`,
+    mimeType,
+    fileSize,
+    takenAt: parseExifDateTime(exif?.DateTimeOriginal),
+  }));
+  return { photos, isPermissionDenied: false };
+}
+
+/** Returns the upright size of an image. The picker's own size is 0 when the system omits it. */
+export async function measureImage(uri: string): Promise<ImageSize> {
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.renderAsync();
+  const size = { width: image.width, height: image.height };
+  context.release();
+  image.release();
+  return size;
+}
+
+export async function appendFile(form: FormData, field: string, uri: string, name: string) {
+  // React Native streams a part of this shape from disk. The DOM's types do not describe it.
+  form.append(field, { uri, name, type: 'application/octet-stream' } as unknown as Blob);
+}
