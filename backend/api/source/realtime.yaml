@@ -22,6 +22,7 @@ components:
     RealtimeEventType:
       type: string
       enum:
+        - album.updated
         - booking.created
         - booking.updated
         - booking.cancelled

@@ -25,7 +25,6 @@ var accountOperationIDs = []string{
 	"acceptInvite",
 	"createGroup",
 	"getCurrentUser",
-	"getMedia",
 	"getNotificationSettings",
 	"listGroups",
 	"listReceivedInvites",
@@ -39,6 +38,7 @@ var accountOperationIDs = []string{
 
 // requestBuilders covers every other operation.
 var requestBuilders = lo.Assign(
+	albumRequestBuilders,
 	bookingRequestBuilders,
 	bookingRuleRequestBuilders,
 	groupRequestBuilders,

@@ -4,6 +4,7 @@ import (
 	"net/http"
 
 	"kinstay/internal/account"
+	"kinstay/internal/album"
 	"kinstay/internal/auth"
 	"kinstay/internal/booking"
 	"kinstay/internal/bookingnotification"
@@ -20,6 +21,7 @@ import (
 // The aliases give each embedded Handler its own field name.
 type (
 	accountHandler      = account.Handler
+	albumHandler        = album.Handler
 	authHandler         = auth.Handler
 	bookingHandler      = booking.Handler
 	bookingRuleHandler  = bookingrule.Handler
@@ -32,6 +34,7 @@ type (
 // handlers implements api.StrictServerInterface.
 type handlers struct {
 	*accountHandler
+	*albumHandler
 	*authHandler
 	*bookingHandler
 	*bookingRuleHandler
@@ -61,8 +64,9 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	properties := property.NewService(db)
 	bookingNotifications := bookingnotification.NewService(db, clock)
 	bookings := booking.NewService(db, clock, bookingrule.Checker{}, bookingNotifications)
+	albums := album.NewService(db)
 	accounts := account.NewService(db, clock, groups, bookings)
-	uploads := media.NewService(db, clock, mediaFiles)
+	uploads := media.NewService(db, clock, mediaFiles, albums)
 	mediaHandler := media.NewHandler(uploads)
 	notifications := notification.NewService(db, clock, notification.Options{
 		Logger:     deps.Logger,
@@ -79,6 +83,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 		sessions: sessions,
 		handlers: handlers{
 			account.NewHandler(accounts),
+			album.NewHandler(albums),
 			auth.NewHandler(sessions, invites),
 			booking.NewHandler(bookings),
 			bookingrule.NewHandler(bookingrule.NewService(db), clock),

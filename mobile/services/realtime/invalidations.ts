@@ -4,7 +4,11 @@ import type { OperationId } from '@/services/query/invalidate';
 /** The queries that change when a booking does. */
 export const BOOKING_QUERIES: OperationId[] = ['listBookings', 'getBooking', 'quoteBooking'];
 
+/** The queries that change when an album or one of its photos does. */
+export const ALBUM_QUERIES: OperationId[] = ['listAlbums', 'getAlbum', 'listPhotos', 'getPhoto'];
+
 const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
+  'album.updated': ALBUM_QUERIES,
   'booking.created': [...BOOKING_QUERIES, 'listProperties'],
   'booking.updated': BOOKING_QUERIES,
   'booking.cancelled': BOOKING_QUERIES,
