@@ -1,11 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { useOpenGroup } from '@/hooks/useOpenGroup';
 import {
   acceptInviteMutation,
   listReceivedInvitesOptions,
   previewInviteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
-import { openGroup } from '@/utils/navigation';
 
 // No event reports these changes, since the user is not in the group yet: hence `staleTime: 0`.
 
@@ -20,6 +20,7 @@ export function useReceivedInvites() {
 
 /** Joins the invite's group and opens it. */
 export function useAcceptInvite() {
+  const openGroup = useOpenGroup();
   return useMutation({
     ...acceptInviteMutation(),
     meta: { invalidates: ['listGroups', 'listReceivedInvites'] },

@@ -3,11 +3,12 @@ import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useCreateGroup } from '@/hooks/useGroups';
+import { useOpenGroup } from '@/hooks/useOpenGroup';
 import type { GroupInput } from '@/services/api/generated';
-import { openGroup } from '@/utils/navigation';
 
 export function CreateGroupSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const createGroup = useCreateGroup();
+  const openGroup = useOpenGroup();
   const form = useForm<GroupInput>({ defaultValues: { name: '' } });
 
   async function saveGroup(body: GroupInput) {

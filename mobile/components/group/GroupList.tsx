@@ -2,12 +2,13 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { useOpenGroup } from '@/hooks/useOpenGroup';
 import type { Group } from '@/services/api/generated';
 import { useSessionStore } from '@/stores/session';
-import { openGroup } from '@/utils/navigation';
 import { isAdmin } from '@/utils/roles';
 
 export function GroupList({ groups }: { groups: Group[] }) {
+  const openGroup = useOpenGroup();
   const selectedGroupId = useSessionStore((state) => state.selectedGroupId);
 
   return (

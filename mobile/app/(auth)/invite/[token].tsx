@@ -5,7 +5,7 @@ import { ExitButton } from '@/components/auth/ExitButton';
 import { InviteOffer } from '@/components/auth/InviteOffer';
 import { QueryView } from '@/components/ui/QueryView';
 import { useInvitePreview } from '@/hooks/useInvites';
-import { getErrorMessage, isPermanentError } from '@/services/api/errors';
+import { getApiError, getErrorMessage, isPermanentError } from '@/services/api/errors';
 
 export default function InviteScreen() {
   const { token } = useLocalSearchParams<{ token: string }>();
@@ -13,10 +13,7 @@ export default function InviteScreen() {
 
   if (isPermanentError(inviteQuery.error)) {
     return (
-      <AuthScreen
-        title={getErrorMessage(inviteQuery.error)}
-        subtitle="If you haven’t joined yet, ask the person who invited you for a new link."
-      >
+      <AuthScreen {...describeRefusal(inviteQuery.error)}>
         <ExitButton />
       </AuthScreen>
     );
@@ -30,4 +27,10 @@ export default function InviteScreen() {
       {!inviteQuery.isFetching && <ExitButton inviteToken={token} />}
     </AuthScreen>
   );
+}
+
+function describeRefusal(error: unknown) {
+  return getApiError(error)?.code === 'invite_expired'
+    ? { title: 'Invite expired', subtitle: 'Ask the person who invited you for a new link.' }
+    : { title: 'This invite can’t be used', subtitle: getErrorMessage(error) };
 }
