@@ -4,6 +4,21 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 process.env.TZ = 'UTC';
 
 const SERVER_TEST_PATTERN = '\\.server\\.test\\.tsx$';
+const PLATFORMS = ['ios', 'android'];
+const TIMER_APIS = [
+  'cancelAnimationFrame',
+  'clearImmediate',
+  'clearInterval',
+  'clearTimeout',
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'setImmediate',
+  'setInterval',
+  'setTimeout',
+];
 
 function createProject(platform) {
   return {
@@ -31,8 +46,22 @@ function createMockProject(platform) {
   };
 }
 
+/** Tests against the dev server and PostgreSQL. */
+function createServerProject(platform) {
+  return {
+    ...createProject(platform),
+    displayName: `${platform}-server`,
+    testMatch: ['**/*.server.test.tsx'],
+    globalSetup: '<rootDir>/test/server/globalSetup.ts',
+    globalTeardown: '<rootDir>/test/server/globalTeardown.ts',
+    setupFilesAfterEnv: ['<rootDir>/test/setupDevice.ts', '<rootDir>/test/server/setup.ts'],
+    // Real requests need real timers, so only `Date` is faked, and it keeps running.
+    fakeTimers: { advanceTimers: true, doNotFake: TIMER_APIS },
+  };
+}
+
 module.exports = {
-  projects: ['ios', 'android'].map(createMockProject),
+  projects: [...PLATFORMS.map(createMockProject), ...PLATFORMS.map(createServerProject)],
   // A file's first test also compiles the screens that it opens.
   testTimeout: 120_000,
 };

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Waits for the button with the accessible name `name`, and presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -7,7 +7,8 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 
 /** Waits for the field labelled `label`, and replaces its text. */
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 /** Waits for the tab, segment, chip or option with the accessible name `name`, and presses it. */
@@ -21,4 +22,9 @@ export async function pressControl(
 /** Waits for the switch with the accessible name `name`, and sets it to `value`. */
 export async function setSwitch(name: string | RegExp, value: boolean): Promise<void> {
   fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+}
+
+/** Waits for a tab's top bar to show `groupName` as the current group. */
+export function findGroupSwitcher(groupName: string) {
+  return screen.findByRole('button', { name: `${groupName}, switch family` });
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup } from '@testing-library/react-native';
 
 import { fakeNetInfo } from './fakes/netInfo';
 import { resetStores } from './fakes/zustand';
@@ -31,6 +32,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// A response can arrive while a test is awaiting something else.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(async () => {
   cleanup();

@@ -9,3 +9,8 @@ export function buildGroup(overrides: Partial<Group> = {}): Group {
     ...overrides,
   };
 }
+
+/** The default group and a second one, in which the user has no role. */
+export function buildTwoGroups(): Group[] {
+  return [buildGroup(), buildGroup({ id: 'group-2', name: 'Okafor family', roles: [] })];
+}

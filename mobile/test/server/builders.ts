@@ -1,0 +1,58 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import * as api from '@/services/api/generated';
+
+import { getSignInCode } from './mail';
+
+// Every test creates its own accounts and groups, because test files share one server.
+
+/** A `session` for `renderApp`. To call the API as this user, pass `auth: account.token`. */
+type Account = { token: string; userId: string };
+
+export function createUniqueEmail(): string {
+  return `${randomUUID()}@example.com`;
+}
+
+export async function createAccount(displayName: string): Promise<Account> {
+  const email = createUniqueEmail();
+  // Each account has its own client address, as sign-in emails are limited per address.
+  const headers = { 'X-Forwarded-For': `192.0.2.${randomInt(1, 255)}` };
+  await api.requestSignIn({ headers, body: { email } });
+  const { data } = await api.verifySignIn({ body: { email, code: await getSignInCode(email) } });
+  await api.updateCurrentUser({ auth: data.token, body: { displayName } });
+  return { token: data.token, userId: data.user.id };
+}
+
+/** Creates "Lindqvist family" with the admin Maja Berg and the property Lake House. */
+export async function createGroupWithProperty() {
+  const admin = await createAccount('Maja Berg');
+  const { data: group } = await api.createGroup({
+    auth: admin.token,
+    body: { name: 'Lindqvist family' },
+  });
+  const { data: property } = await api.createProperty({
+    auth: admin.token,
+    path: { groupId: group.id },
+    body: { name: 'Lake House', color: '#2563eb', timezone: 'America/Toronto' },
+  });
+  return { admin, group, property };
+}
+
+type GroupFixture = { admin: Account; group: api.Group };
+
+export async function createShareLink({ admin, group }: GroupFixture): Promise<api.Invite> {
+  const { data: invite } = await api.createInvite({
+    auth: admin.token,
+    path: { groupId: group.id },
+    body: { kind: 'link' },
+  });
+  return invite;
+}
+
+/** Creates an account that has joined the fixture's group without a role. */
+export async function addMember(fixture: GroupFixture, displayName: string): Promise<Account> {
+  const member = await createAccount(displayName);
+  const { token } = await createShareLink(fixture);
+  await api.acceptInvite({ auth: member.token, path: { token } });
+  return member;
+}

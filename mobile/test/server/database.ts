@@ -1,0 +1,27 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+
+import pg from 'pg';
+
+const MAINTENANCE_URL = process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432/postgres';
+
+// The server's driver has this default. `pg` reads it from a variable that CI may not set.
+pg.defaults.user = userInfo().username;
+
+/** Names a throwaway database, which the dev server creates when it starts. */
+export function reserveDatabase() {
+  const name = `kinstay_jest_${randomBytes(6).toString('hex')}`;
+  const url = new URL(MAINTENANCE_URL);
+  url.pathname = name;
+  return { url: url.href, drop: () => dropDatabase(name) };
+}
+
+async function dropDatabase(name: string): Promise<void> {
+  const client = new pg.Client(MAINTENANCE_URL);
+  await client.connect();
+  try {
+    await client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  } finally {
+    await client.end();
+  }
+}

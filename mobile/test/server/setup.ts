@@ -1,0 +1,35 @@
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+import { WebSocket } from 'ws';
+
+import { TEST_NOW } from '@/test/clock';
+
+// Read when the API client is imported, so this file must not import it.
+process.env.EXPO_PUBLIC_API_URL = process.env.TEST_SERVER_URL;
+
+Object.assign(globalThis, { WebSocket });
+configure({ asyncUtilTimeout: 30_000 });
+
+// A throttled cache write that outlived its test would wait for the clock to catch up again.
+const queryTimers = new Set<ReturnType<typeof setTimeout>>();
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => {
+    const timer = setTimeout(callback, delayMs);
+    queryTimers.add(timer);
+    return timer;
+  },
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+afterEach(() => {
+  cleanup();
+  queryTimers.forEach((timer) => clearTimeout(timer));
+  queryTimers.clear();
+});
+
+beforeEach(() => {
+  // This project's configuration fakes only `Date`.
+  jest.useFakeTimers({ now: new Date(TEST_NOW) });
+});
