@@ -7,7 +7,6 @@ import { QuoteBanner } from '@/components/booking/QuoteBanner';
 import { RangeCalendar } from '@/components/booking/RangeCalendar';
 import { showInCalendar } from '@/components/booking/showInCalendar';
 import { PropertyChips } from '@/components/property/PropertyChips';
-import { Banner } from '@/components/ui/Banner';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListCard } from '@/components/ui/ListCard';
