@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { setNativeThemeMode } from '@/services/appearance';
+
 export type ThemeMode = 'system' | 'light' | 'dark';
 
 type PreferencesState = {
@@ -21,3 +23,5 @@ export const usePreferencesStore = create<PreferencesState>()(
     { name: 'kinstay.preferences', storage: createJSONStorage(() => AsyncStorage) },
   ),
 );
+
+usePreferencesStore.subscribe(({ themeMode }) => setNativeThemeMode(themeMode));

@@ -63,14 +63,14 @@ export const logoColors = { background: '#0066d6', roof: '#ffffff', accent: '#ff
 export const photoColors = { background: '#000000', scrim: '#00000099', onScrim: '#ffffff' };
 
 export const propertyColors = [
-  { value: '#2563eb', label: 'Blue' },
-  { value: '#047857', label: 'Green' },
-  { value: '#c2410c', label: 'Orange' },
-  { value: '#9333ea', label: 'Purple' },
-  { value: '#db2777', label: 'Pink' },
-  { value: '#0e7490', label: 'Teal' },
-  { value: '#4d7c0f', label: 'Olive' },
-  { value: '#dc2626', label: 'Red' },
+  { value: '#2563eb', valueOnDark: '#60a5fa', label: 'Blue' },
+  { value: '#047857', valueOnDark: '#34d399', label: 'Green' },
+  { value: '#c2410c', valueOnDark: '#fb923c', label: 'Orange' },
+  { value: '#9333ea', valueOnDark: '#c084fc', label: 'Purple' },
+  { value: '#db2777', valueOnDark: '#f472b6', label: 'Pink' },
+  { value: '#0e7490', valueOnDark: '#22d3ee', label: 'Teal' },
+  { value: '#4d7c0f', valueOnDark: '#a3e635', label: 'Olive' },
+  { value: '#dc2626', valueOnDark: '#f87171', label: 'Red' },
 ] as const;
 
 export type Tone = 'default' | 'muted' | 'primary' | 'success' | 'warning' | 'danger';
@@ -90,4 +90,10 @@ export function getToneColors(colors: Colors, tone: Tone) {
 /** Returns `hexColor` (`#rrggbb`) at 14% opacity, as a background for an icon of that color. */
 export function getTintColor(hexColor: string) {
   return `${hexColor}24`;
+}
+
+/** Returns `color`, or its lighter form if it is a property color on a dark surface. */
+export function getIconColor(color: string, scheme: 'light' | 'dark') {
+  if (scheme === 'light') return color;
+  return propertyColors.find(({ value }) => value === color)?.valueOnDark ?? color;
 }

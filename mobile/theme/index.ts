@@ -1,4 +1,11 @@
-export { getTintColor, getToneColors, logoColors, photoColors, propertyColors } from './colors';
+export {
+  getIconColor,
+  getTintColor,
+  getToneColors,
+  logoColors,
+  photoColors,
+  propertyColors,
+} from './colors';
 export type { Colors, Tone } from './colors';
 export { centeredColumn, radius, sizes, spacing, typography } from './metrics';
 export { SchemeOverrideContext, useTheme } from './useTheme';

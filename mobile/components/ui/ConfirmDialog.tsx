@@ -53,6 +53,7 @@ export function ConfirmDialog({
   return (
     <Overlay
       isOpen={isOpen}
+      label={title}
       position="center"
       onClose={handleCancel}
       onClosed={() => setErrorMessage(null)}

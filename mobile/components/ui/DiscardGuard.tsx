@@ -1,24 +1,25 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { DiscardDialog } from './DiscardDialog';
+import { useBrowserExitGuard } from './useBrowserExitGuard';
 
-/** Asks before the screen is left by its header, Android's back button or the iOS swipe. */
+/** Asks before the screen is left by its header, a system back button or the iOS swipe. */
 export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  const [blockedNavigation, setBlockedNavigation] = useState<{ resume: () => void } | null>(null);
 
-  function dispatchBlockedAction() {
-    if (blockedAction) navigation.dispatch(blockedAction);
-  }
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedNavigation({ resume: () => navigation.dispatch(data.action) }),
+  );
+  useBrowserExitGuard(hasUnsavedChanges, (resume) => setBlockedNavigation({ resume }));
 
   return (
     <DiscardDialog
-      isOpen={blockedAction !== null}
-      onConfirm={dispatchBlockedAction}
-      onClose={() => setBlockedAction(null)}
+      isOpen={blockedNavigation !== null}
+      onConfirm={() => blockedNavigation?.resume()}
+      onClose={() => setBlockedNavigation(null)}
     />
   );
 }

@@ -21,7 +21,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="label" tone="danger">
+        <Text role="alert" accessibilityLiveRegion="polite" variant="label" tone="danger">
           {error}
         </Text>
       ) : null}

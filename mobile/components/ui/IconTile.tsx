@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getTintColor, radius, useTheme } from '@/theme';
+import { getIconColor, getTintColor, radius, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -13,8 +13,8 @@ type IconTileProps = {
 
 /** An icon on a rounded square in a tint of its color. */
 export function IconTile({ icon, color, size = 40 }: IconTileProps) {
-  const { colors } = useTheme();
-  const iconColor = color ?? colors.primary;
+  const { colors, scheme } = useTheme();
+  const iconColor = getIconColor(color ?? colors.primary, scheme);
   return (
     <View
       style={[styles.tile, { width: size, height: size, backgroundColor: getTintColor(iconColor) }]}

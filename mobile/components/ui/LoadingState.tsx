@@ -8,7 +8,7 @@ export function LoadingState() {
   return (
     <ActivityIndicator
       accessible
-      aria-label="Loading"
+      accessibilityLabel="Loading"
       size="large"
       color={colors.primary}
       style={styles.spinner}

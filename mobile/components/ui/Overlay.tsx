@@ -1,5 +1,6 @@
 import { createContext, use, useId, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +12,8 @@ const ParentIdContext = createContext<string | null>(null);
 
 type OverlayProps = {
   isOpen: boolean;
+  /** The accessible name. */
+  label: string;
   position: 'bottom' | 'center';
   onClose: () => void;
   onClosed?: () => void;
@@ -18,7 +21,7 @@ type OverlayProps = {
 };
 
 /** The modal and backdrop under every sheet and dialog. */
-export function Overlay({ isOpen, position, onClose, onClosed, children }: OverlayProps) {
+export function Overlay({ isOpen, label, position, onClose, onClosed, children }: OverlayProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const id = useId();
@@ -31,6 +34,8 @@ export function Overlay({ isOpen, position, onClose, onClosed, children }: Overl
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      aria-label={label}
+      supportedOrientations={['portrait', 'landscape']}
       visible={isVisible}
       onRequestClose={onClose}
       onDismiss={handleDismiss}
@@ -39,7 +44,10 @@ export function Overlay({ isOpen, position, onClose, onClosed, children }: Overl
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
-        <View style={[styles.frame, styles[position], { paddingTop: insets.top + spacing.xl }]}>
+        {/* On Android a modal is a separate window, outside the app's gesture root. */}
+        <GestureHandlerRootView
+          style={[styles.frame, styles[position], { paddingTop: insets.top + spacing.xl }]}
+        >
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -47,7 +55,7 @@ export function Overlay({ isOpen, position, onClose, onClosed, children }: Overl
             style={StyleSheet.absoluteFill}
           />
           <ParentIdContext value={id}>{children}</ParentIdContext>
-        </View>
+        </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>
   );

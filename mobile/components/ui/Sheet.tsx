@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
@@ -9,6 +10,7 @@ import { radius, sizes, spacing, useTheme } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useSheetMotion } from './useSheetMotion';
 
 type SheetProps = {
   isOpen: boolean;
@@ -29,24 +31,27 @@ export function Sheet({ title, scrollable = true, footer, children, ...overlayPr
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const { dragGesture, motionStyle } = useSheetMotion(overlayProps.isOpen, overlayProps.onClose);
   return (
-    <Overlay position={isWide ? 'center' : 'bottom'} {...overlayProps}>
+    <Overlay label={title} position={isWide ? 'center' : 'bottom'} {...overlayProps}>
       <Animated.View
-        entering={FadeInDown.duration(200)}
         onAccessibilityEscape={overlayProps.onClose}
         style={[
           styles.sheet,
           { backgroundColor: colors.surface },
           isWide ? styles.centered : { paddingBottom: insets.bottom },
           !scrollable && styles.fill,
+          motionStyle,
         ]}
       >
-        <View style={styles.header}>
-          <Text role="heading" variant="section" numberOfLines={2} style={styles.fill}>
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" tone="muted" onPress={overlayProps.onClose} />
-        </View>
+        <GestureDetector gesture={dragGesture}>
+          <View style={styles.header}>
+            <Text role="heading" variant="section" numberOfLines={2} style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" tone="muted" onPress={overlayProps.onClose} />
+          </View>
+        </GestureDetector>
         {scrollable ? (
           <ScrollView
             alwaysBounceVertical={false}

@@ -34,7 +34,12 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text bold aria-live="polite" aria-label={`${label}: ${value}`} style={styles.value}>
+      <Text
+        bold
+        accessibilityLiveRegion="polite"
+        aria-label={`${label}: ${value}`}
+        style={styles.value}
+      >
         {value}
       </Text>
       <IconButton

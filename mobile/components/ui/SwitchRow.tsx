@@ -1,8 +1,9 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
 
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 type SwitchRowProps = {
   title: string;
@@ -26,20 +27,31 @@ export function SwitchRow({
   // react-native-web reads activeThumbColor, which defaults to teal, while the switch is on.
   const thumbColors = { thumbColor: colors.switchThumb, activeThumbColor: colors.switchThumb };
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      control={
-        <Switch
-          aria-label={accessibilityLabel}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          hitSlop={spacing.md}
-          trackColor={{ false: colors.inputBorder, true: colors.primary }}
-          {...thumbColors}
-        />
-      }
-    />
+    <View style={styles.row}>
+      {/* Enlarges the touch target. Screen readers and keyboards operate the switch itself. */}
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.text}
+      >
+        <ListRow title={title} subtitle={subtitle} />
+      </Touchable>
+      <Switch
+        accessibilityLabel={accessibilityLabel}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.inputBorder, true: colors.primary }}
+        {...thumbColors}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

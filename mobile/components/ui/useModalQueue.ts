@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
@@ -28,10 +28,12 @@ export function useModalQueue({ id, parentId, isOpen, onClosed }: ModalQueueOpti
   );
   const hasChild = useQueueStore(({ entries }) => entries.some((entry) => entry.parentId === id));
   const isQueued = queueIndex >= 0;
-  const isPresented = queueIndex === 0;
   const isClosing = isQueued && !isOpen && !hasChild;
+  const isVisible = queueIndex === 0 && !isClosing;
+  const wasPresentedRef = useRef(false);
 
   function handleDismiss() {
+    wasPresentedRef.current = false;
     removeEntry(id);
     onClosed?.();
   }
@@ -41,11 +43,12 @@ export function useModalQueue({ id, parentId, isOpen, onClosed }: ModalQueueOpti
   }, [id, parentId, isOpen, isQueued]);
 
   useEffect(() => {
+    if (isVisible) wasPresentedRef.current = true;
     // Modal calls onDismiss neither on Android nor for a modal that was never presented.
-    if (isClosing && (Platform.OS === 'android' || !isPresented)) handleDismiss();
+    if (isClosing && (Platform.OS === 'android' || !wasPresentedRef.current)) handleDismiss();
   });
 
   useEffect(() => () => removeEntry(id), [id]);
 
-  return { isVisible: isPresented && !isClosing, handleDismiss };
+  return { isVisible, handleDismiss };
 }

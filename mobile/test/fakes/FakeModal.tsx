@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { Platform, View, type ModalProps } from 'react-native';
 
 /** Replaces React Native's mock of `Modal`, which never calls `onDismiss` as iOS does. */
-export function FakeModal({ visible = true, onDismiss, ...props }: ModalProps) {
+export function FakeModal({ visible = true, onDismiss, onRequestClose, children }: ModalProps) {
   const wasVisibleRef = useRef(visible);
 
   useEffect(() => {
@@ -11,5 +11,9 @@ export function FakeModal({ visible = true, onDismiss, ...props }: ModalProps) {
     if (isDismissed && Platform.OS === 'ios') onDismiss?.();
   }, [visible, onDismiss]);
 
-  return visible ? <View testID="modal" {...props} /> : null;
+  return visible ? (
+    <View testID="modal" {...{ onRequestClose }}>
+      {children}
+    </View>
+  ) : null;
 }
