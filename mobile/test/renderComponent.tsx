@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';

@@ -6,16 +6,19 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Logo } from '@/components/ui/Logo';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { GroupSwitcher } from './GroupSwitcher';
 import { ThemeToggle } from './ThemeToggle';
+
+const AVATAR_MARGIN = 6;
 
 /** The top bar of every tab. */
 export function AppHeader() {
   const user = useCurrentUser();
   return (
     <HeaderBar
+      sideWidth={2 * sizes.touchTarget + AVATAR_MARGIN}
       left={
         <View style={styles.logo}>
           <Logo />
@@ -40,5 +43,5 @@ export function AppHeader() {
 
 const styles = StyleSheet.create({
   logo: { marginLeft: 10 },
-  avatar: { padding: spacing.xs, marginRight: 6 },
+  avatar: { padding: spacing.xs, marginRight: AVATAR_MARGIN },
 });

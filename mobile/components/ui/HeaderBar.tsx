@@ -4,10 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { centeredColumn, sizes, spacing, useTheme } from '@/theme';
 
-type HeaderBarProps = { left: ReactNode; center: ReactNode; right: ReactNode };
+type HeaderBarProps = {
+  left: ReactNode;
+  center: ReactNode;
+  right: ReactNode;
+  /** The width that `right` needs. Reserving it on both sides centers the middle slot. */
+  sideWidth?: number;
+};
 
 /** The top bar's surface and three slots, below the status bar. */
-export function HeaderBar({ left, center, right }: HeaderBarProps) {
+export function HeaderBar({ left, center, right, sideWidth = sizes.touchTarget }: HeaderBarProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -18,9 +24,9 @@ export function HeaderBar({ left, center, right }: HeaderBarProps) {
       ]}
     >
       <View style={styles.row}>
-        <View style={styles.side}>{left}</View>
+        <View style={[styles.side, { flexBasis: sideWidth }]}>{left}</View>
         <View style={styles.center}>{center}</View>
-        <View style={[styles.side, styles.right]}>{right}</View>
+        <View style={[styles.side, styles.right, { flexBasis: sideWidth }]}>{right}</View>
       </View>
     </View>
   );
@@ -37,11 +43,10 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: 6,
   },
-  // Equal bases center the middle slot. The left side holds one control, so it can shrink.
+  // The left side holds one control, so it shrinks before the middle slot does.
   side: {
     flexGrow: 1,
-    flexShrink: 100,
-    flexBasis: 2 * sizes.touchTarget,
+    flexShrink: 10_000,
     minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

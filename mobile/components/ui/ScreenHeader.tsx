@@ -10,6 +10,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const TEXT_ACTION_WIDTH = 72;
+
 /** With `icon`, `label` is only the accessible name. */
 export type HeaderAction = { label: string; icon?: IconName; onPress: () => void };
 
@@ -25,6 +27,7 @@ type ScreenHeaderProps = {
 export function ScreenHeader({ title, variant = 'back', fallbackHref, action }: ScreenHeaderProps) {
   return (
     <HeaderBar
+      sideWidth={action && !action.icon ? TEXT_ACTION_WIDTH : undefined}
       left={
         <IconButton
           icon={variant === 'back' ? 'chevron-back' : 'close'}

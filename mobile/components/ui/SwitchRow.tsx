@@ -40,6 +40,7 @@ export function SwitchRow({
         <ListRow title={title} subtitle={subtitle} />
       </Touchable>
       <Switch
+        accessible
         accessibilityLabel={accessibilityLabel}
         value={value}
         onValueChange={onChange}

@@ -33,6 +33,7 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
 }
 
 const styles = StyleSheet.create({
-  text: { fontSize: typography.body.fontSize },
+  // The margin makes a browser scroll the error under a focused field into view too.
+  text: { fontSize: typography.body.fontSize, ...{ scrollMarginBottom: 56 } },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });
