@@ -678,6 +678,165 @@ paths:
                       $ref: '#/components/schemas/InvitePreview'
         default:
           $ref: '#/components/responses/Failure'
+  /groups/{groupId}/balances:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listBalances
+      summary: List members' balances by name.
+      description: A former member is listed while a balance remains, or when `userId` names them.
+      parameters:
+        - $ref: '#/components/parameters/LedgerUserId'
+      responses:
+        '200':
+          description: The members, and in `totals` the sum of their ledgers in each currency.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BalanceList'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/ledger-entries:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listLedgerEntries
+      summary: List charges and payments, latest date first, 50 to a page.
+      parameters:
+        - $ref: '#/components/parameters/LedgerUserId'
+        - {name: cursor, in: query, schema: {type: string}}
+      responses:
+        '200':
+          description: One page of entries.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createLedgerEntry
+      summary: Record a payment or a manual charge (financial admin).
+      description: Repeating the request with the same `id` returns the first result.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LedgerEntryCreation'
+      responses:
+        '201':
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntry'
+        default:
+          $ref: '#/components/responses/Failure'
+  /ledger-entries/{entryId}:
+    parameters:
+      - {name: entryId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    put:
+      operationId: updateLedgerEntry
+      summary: Correct an entry (financial admin). A booking's charge fails with `booking_charge`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LedgerEntryInput'
+      responses:
+        '200':
+          description: The corrected entry.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntry'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteLedgerEntry
+      summary: Delete an entry (financial admin). A booking's charge fails with `booking_charge`.
+      responses:
+        '204':
+          description: The entry is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/ledger-years:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listLedgerYears
+      summary: List the years that have entries, latest first (financial admin).
+      responses:
+        '200':
+          description: The years.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: integer
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/ledger-export:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: exportLedger
+      summary: Export a year's entries, earliest first (financial admin).
+      parameters:
+        - name: year
+          in: query
+          required: true
+          schema: {type: integer, minimum: 1900, maximum: 2199}
+        - name: decimalComma
+          in: query
+          description: >-
+            Writes `12,50` and separates fields with semicolons, as a spreadsheet expects in a region with a decimal comma.
+          schema: {type: boolean}
+      responses:
+        '200':
+          description: UTF-8 with a byte order mark.
+          content:
+            text/csv:
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/payment-info:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: getPaymentInfo
+      summary: Read the payment instructions, which are empty until they are set.
+      responses:
+        '200':
+          description: The instructions.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentInfo'
+        default:
+          $ref: '#/components/responses/Failure'
+    put:
+      operationId: setPaymentInfo
+      summary: Replace the payment instructions (financial admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentInfo'
+      responses:
+        '204':
+          description: The instructions are saved.
+        default:
+          $ref: '#/components/responses/Failure'
   /media:
     post:
       operationId: uploadMedia
@@ -892,6 +1051,122 @@ paths:
           description: The state is saved.
         default:
           $ref: '#/components/responses/Failure'
+  /currencies:
+    get:
+      operationId: listCurrencies
+      summary: List the accepted currencies, the most traded first.
+      responses:
+        '200':
+          description: The currency codes.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Currency'
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/rates:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listRates
+      summary: List the rate and extras of each property that has a rate.
+      responses:
+        '200':
+          description: The rates.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Rate'
+        default:
+          $ref: '#/components/responses/Failure'
+  /properties/{propertyId}/rate:
+    parameters:
+      - $ref: '#/components/parameters/PropertyId'
+    put:
+      operationId: setRate
+      summary: Set the rate for new bookings (financial admin).
+      description: A change of currency applies to the property's extras too, and converts nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RateInput'
+      responses:
+        '204':
+          description: The rate is saved.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteRate
+      summary: Delete a rate and its extras (financial admin). Bookings keep their charges.
+      responses:
+        '204':
+          description: The property has no rate.
+        default:
+          $ref: '#/components/responses/Failure'
+  /properties/{propertyId}/extras:
+    parameters:
+      - $ref: '#/components/parameters/PropertyId'
+    post:
+      operationId: createExtra
+      summary: Add one of at most 20 extras to a property that has a rate (financial admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExtraInput'
+      responses:
+        '201':
+          description: The new extra.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Extra'
+        default:
+          $ref: '#/components/responses/Failure'
+  /extras/{extraId}:
+    parameters:
+      - {name: extraId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    put:
+      operationId: updateExtra
+      summary: Replace an extra's details (financial admin). Bookings that have it keep their copy.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExtraInput'
+      responses:
+        '200':
+          description: The updated extra.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Extra'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteExtra
+      summary: Delete an extra (financial admin). Bookings that have it keep their copy.
+      responses:
+        '204':
+          description: The extra is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
   /ws:
     get:
       operationId: openEventStream
@@ -1100,6 +1375,8 @@ components:
         note:
           type: string
           maxLength: 500
+        extras:
+          $ref: '#/components/schemas/ExtraSelection'
     BookingCreation:
       allOf:
         - $ref: '#/components/schemas/BookingInput'
@@ -1127,6 +1404,8 @@ components:
       properties:
         violation:
           $ref: '#/components/schemas/Error'
+        estimate:
+          $ref: '#/components/schemas/Estimate'
         seasons:
           type: array
           items:
@@ -1152,6 +1431,8 @@ components:
           type: integer
         note:
           type: string
+        estimate:
+          $ref: '#/components/schemas/Estimate'
         status:
           type: string
           enum: [confirmed, cancelled]
@@ -1399,6 +1680,126 @@ components:
         email:
           type: string
           description: The only address that can accept an email invite.
+    Balance:
+      description: '`amount` is `charged` minus `paid`, and is negative for credit.'
+      type: object
+      required: [currency, amount, charged, paid]
+      properties:
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          $ref: '#/components/schemas/Amount'
+        charged:
+          $ref: '#/components/schemas/Amount'
+        paid:
+          $ref: '#/components/schemas/Amount'
+    MemberBalances:
+      description: '`balances` has one item for each currency in which the member has entries.'
+      type: object
+      required: [userId, displayName, isFormerMember, balances]
+      properties:
+        userId:
+          $ref: '#/components/schemas/Id'
+        displayName:
+          type: string
+        isFormerMember:
+          type: boolean
+        balances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Balance'
+    BalanceList:
+      type: object
+      required: [items, totals]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberBalances'
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Balance'
+    LedgerEntryType:
+      type: string
+      enum: [charge, payment]
+    LedgerEntryInput:
+      description: '`userId` is a current or former member, and `amount` is more than zero.'
+      type: object
+      required: [userId, type, amount, currency, date]
+      properties:
+        userId:
+          $ref: '#/components/schemas/Id'
+        type:
+          $ref: '#/components/schemas/LedgerEntryType'
+        amount:
+          $ref: '#/components/schemas/AmountInput'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        date:
+          $ref: '#/components/schemas/Date'
+        note:
+          type: string
+          maxLength: 200
+    LedgerEntryCreation:
+      allOf:
+        - $ref: '#/components/schemas/LedgerEntryInput'
+        - type: object
+          required: [id]
+          properties:
+            id: {$ref: '#/components/schemas/Id'}
+    LedgerEntry:
+      description: A booking's charge has `booking`, and is dated on its check-in day.
+      type: object
+      required: [id, userId, userDisplayName, type, amount, currency, date, note]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        userId:
+          $ref: '#/components/schemas/Id'
+        userDisplayName:
+          type: string
+        type:
+          $ref: '#/components/schemas/LedgerEntryType'
+        amount:
+          $ref: '#/components/schemas/Amount'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        date:
+          $ref: '#/components/schemas/Date'
+        note:
+          type: string
+        booking:
+          $ref: '#/components/schemas/ChargedBooking'
+    ChargedBooking:
+      type: object
+      required: [id, propertyId, checkIn, checkOut]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        propertyId:
+          $ref: '#/components/schemas/Id'
+        checkIn:
+          $ref: '#/components/schemas/Date'
+        checkOut:
+          $ref: '#/components/schemas/Date'
+    LedgerPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LedgerEntry'
+        nextCursor:
+          type: string
+    PaymentInfo:
+      type: object
+      required: [instructions]
+      properties:
+        instructions:
+          type: string
+          maxLength: 2000
     StorageKey:
       description: Identifies an upload. A newly attached key must be the caller's own upload.
       type: string
@@ -1519,6 +1920,122 @@ components:
         hasBookings:
           type: boolean
           description: True when it can be archived but not deleted.
+    Amount:
+      description: An exact decimal with as many fraction digits as its currency has.
+      type: string
+      pattern: '^-?\d+(\.\d+)?$'
+      example: '450.00'
+    AmountInput:
+      description: An exact decimal that is a whole number of its currency's minor unit.
+      type: string
+      pattern: '^\d{1,9}(\.\d{1,9})?$'
+      example: '12.5'
+      x-format-message: Enter an amount from 0 to 999,999,999.
+    Currency:
+      description: An ISO 4217 code.
+      type: string
+      pattern: '^[A-Z]{3}$'
+      x-format-message: Choose a currency.
+    RateInput:
+      type: object
+      required: [nightly, currency]
+      properties:
+        nightly:
+          $ref: '#/components/schemas/AmountInput'
+        currency:
+          $ref: '#/components/schemas/Currency'
+    Rate:
+      type: object
+      required: [propertyId, nightly, currency, extras]
+      properties:
+        propertyId:
+          $ref: '#/components/schemas/Id'
+        nightly:
+          $ref: '#/components/schemas/Amount'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        extras:
+          type: array
+          items:
+            $ref: '#/components/schemas/Extra'
+    ExtraUnit:
+      type: string
+      enum: [perStay, perNight]
+    ExtraInput:
+      description: '`price` is in the currency of the rate.'
+      type: object
+      required: [name, price, unit]
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        price:
+          $ref: '#/components/schemas/AmountInput'
+        unit:
+          $ref: '#/components/schemas/ExtraUnit'
+    Extra:
+      type: object
+      required: [id, name, price, unit]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        price:
+          $ref: '#/components/schemas/Amount'
+        unit:
+          $ref: '#/components/schemas/ExtraUnit'
+    ExtraSelection:
+      description: Without it, an edit at the same property keeps the booking's extras.
+      type: array
+      maxItems: 100
+      items:
+        $ref: '#/components/schemas/ExtraQuantity'
+    ExtraQuantity:
+      type: object
+      required: [extraId, qty]
+      properties:
+        extraId:
+          $ref: '#/components/schemas/Id'
+        qty:
+          type: integer
+          minimum: 1
+          maximum: 99
+    Estimate:
+      description: >-
+        The itemised cost of a booking, at the unit prices that it was made with. It is absent from lists, from a booking that is cancelled or has no price, and for a reader who is not the owner, an admin or a financial admin.
+      type: object
+      required: [amount, currency, nightCount, nightly, nightsAmount, extras]
+      properties:
+        amount:
+          $ref: '#/components/schemas/Amount'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        nightCount:
+          type: integer
+        nightly:
+          $ref: '#/components/schemas/Amount'
+        nightsAmount:
+          $ref: '#/components/schemas/Amount'
+        extras:
+          type: array
+          items:
+            $ref: '#/components/schemas/EstimateExtra'
+    EstimateExtra:
+      type: object
+      required: [extraId, name, price, unit, qty, amount]
+      properties:
+        extraId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        price:
+          $ref: '#/components/schemas/Amount'
+        unit:
+          $ref: '#/components/schemas/ExtraUnit'
+        qty:
+          type: integer
+        amount:
+          $ref: '#/components/schemas/Amount'
     RealtimeEventType:
       type: string
       enum:
@@ -1528,8 +2045,10 @@ components:
         - booking.cancelled
         - bookingRule.updated
         - group.updated
+        - ledger.updated
         - member.updated
         - property.updated
+        - rate.updated
         - turn.open
     RealtimeEvent:
       type: object
@@ -1574,6 +2093,13 @@ components:
       required: true
       schema:
         $ref: '#/components/schemas/Token'
+    LedgerUserId:
+      name: userId
+      in: query
+      description: >-
+        Selects one member's ledger; only a financial admin may name another member. Without it, a financial admin reads every ledger and any other member reads their own.
+      schema:
+        $ref: '#/components/schemas/Id'
     PropertyId:
       name: propertyId
       in: path

@@ -118,6 +118,7 @@ components:
         checkOut: { $ref: '#/components/schemas/Date' }
         guests: { type: integer, minimum: 1, maximum: 99 }
         note: { type: string, maxLength: 500 }
+        extras: { $ref: '#/components/schemas/ExtraSelection' }
     BookingCreation:
       allOf:
         - $ref: '#/components/schemas/BookingInput'
@@ -144,6 +145,7 @@ components:
       type: object
       properties:
         violation: { $ref: '#/components/schemas/Error' }
+        estimate: { $ref: '#/components/schemas/Estimate' }
         seasons:
           type: array
           items: { $ref: '#/components/schemas/SeasonUsage' }
@@ -161,5 +163,6 @@ components:
         checkOut: { $ref: '#/components/schemas/Date' }
         guests: { type: integer }
         note: { type: string }
+        estimate: { $ref: '#/components/schemas/Estimate' }
         status: { type: string, enum: [confirmed, cancelled] }
         version: { type: integer, description: Increases with every change. }

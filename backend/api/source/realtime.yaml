@@ -28,8 +28,10 @@ components:
         - booking.cancelled
         - bookingRule.updated
         - group.updated
+        - ledger.updated
         - member.updated
         - property.updated
+        - rate.updated
         - turn.open
     RealtimeEvent:
       type: object

@@ -68,6 +68,7 @@ func (s *seeder) createBookings(property api.Property, bookings []demoBooking) {
 				CheckOut:   checkIn.AddDays(booking.nightCount),
 				Guests:     booking.guests,
 				Note:       &booking.note,
+				Extras:     s.selectExtras(property, booking.guests),
 			},
 		}, nil)
 	}

@@ -38,6 +38,8 @@ type seeder struct {
 	groupID   uuid.UUID
 	lakeHouse api.Property
 	skiCabin  api.Property
+	// extraIDs holds each property's extras by property ID.
+	extraIDs map[uuid.UUID][]uuid.UUID
 }
 
 // SeedEmptyDatabase writes demo data around now in one transaction, unless db already has a user.
@@ -61,9 +63,12 @@ func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB,
 			now:      now,
 			today:    civil.DateOf(now),
 			sessions: map[Login]api.SignInResult{},
+			extraIDs: map[uuid.UUID][]uuid.UUID{},
 		}
 		s.seedGroup()
+		s.seedRates()
 		s.seedBookings()
+		s.seedLedger()
 		s.seedBookingRules()
 		if s.err != nil {
 			return s.err

@@ -25,7 +25,9 @@ type Change struct {
 	// Previous is the zero Booking, which holds no nights, for a creation.
 	Previous Booking
 	Next     Booking
-	Now      time.Time
+	// RequestedExtras replaces the extras of Previous, unless it is nil.
+	RequestedExtras []ExtraQuantity
+	Now             time.Time
 }
 
 // IsCreation reports whether the change creates the booking.

@@ -75,6 +75,9 @@ func (h *Handler) QuoteBooking(ctx context.Context, request api.QuoteBookingRequ
 	for _, season := range quote.Seasons {
 		response.Seasons = append(response.Seasons, toAPISeasonUsage(season))
 	}
+	if !quote.Price.IsZero() {
+		response.Estimate = toAPIEstimate(quote.Price, request.Body.CheckOut.DaysSince(request.Body.CheckIn))
+	}
 	return response, nil
 }
 
@@ -90,11 +93,12 @@ func toInput(body api.BookingInput) Input {
 		CheckOut:   body.CheckOut,
 		Guests:     body.Guests,
 		Note:       lo.FromPtr(body.Note),
+		Extras:     toExtraQuantities(body.Extras),
 	}
 }
 
 func toAPIBooking(booking Booking) api.Booking {
-	return api.Booking{
+	result := api.Booking{
 		ID:              booking.ID,
 		PropertyID:      booking.PropertyID,
 		UserID:          booking.UserID,
@@ -106,4 +110,8 @@ func toAPIBooking(booking Booking) api.Booking {
 		Status:          api.BookingStatus(booking.Status),
 		Version:         booking.Version,
 	}
+	if booking.HasCharge() {
+		result.Estimate = toAPIEstimate(booking.Price, booking.GetNights().Count())
+	}
+	return result
 }

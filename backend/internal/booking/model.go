@@ -25,6 +25,7 @@ type Booking struct {
 	CheckOut   civil.Date
 	Guests     int
 	Note       string
+	Price      Price `gorm:"embedded"`
 	Status     string
 	Version    int
 	CreatedAt  time.Time

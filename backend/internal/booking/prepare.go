@@ -22,7 +22,7 @@ func (s *Service) prepareCreation(ctx context.Context, db *gorm.DB, callerID, gr
 		return Change{}, apperror.NotFound()
 	}
 	next := input.applyTo(Booking{UserID: callerID, CreatorID: callerID, Status: StatusConfirmed})
-	return Change{Actor: actor, Property: target, Next: next, Now: s.clock.Now()}, nil
+	return Change{Actor: actor, Property: target, Next: next, RequestedExtras: input.Extras, Now: s.clock.Now()}, nil
 }
 
 // prepareEdit builds the Change that applies input to a confirmed booking.
@@ -43,6 +43,7 @@ func (s *Service) prepareEdit(ctx context.Context, db *gorm.DB, callerID, bookin
 		}
 	}
 	change.Next = input.applyTo(change.Previous)
+	change.RequestedExtras = input.Extras
 	return change, nil
 }
 

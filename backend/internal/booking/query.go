@@ -37,9 +37,12 @@ func (s *Service) ListBookings(ctx context.Context, callerID, groupID uuid.UUID,
 		Find(ctx)
 }
 
-// GetBooking returns a confirmed or cancelled booking.
+// GetBooking returns a confirmed or cancelled booking, with its Price only if callerID may read that.
 func (s *Service) GetBooking(ctx context.Context, callerID, bookingID uuid.UUID) (Booking, error) {
 	change, err := s.loadUnchanged(ctx, s.db, callerID, bookingID)
+	if !canReadPrice(change.Actor, change.Previous) {
+		change.Previous.Price = Price{}
+	}
 	return change.Previous, err
 }
 

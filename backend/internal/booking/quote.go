@@ -18,6 +18,7 @@ type Quote struct {
 	// Violation is the rule that refuses the save, or nil.
 	Violation *apperror.Error
 	Seasons   []SeasonUsage
+	Price     Price
 }
 
 // QuoteBooking checks input as a new booking, or as an edit of bookingID when that is not uuid.Nil.
@@ -40,15 +41,23 @@ func (s *Service) QuoteBooking(ctx context.Context, callerID, groupID, bookingID
 
 // quoteChange runs every check on change. Quotes and saves share it, so they cannot disagree.
 func (s *Service) quoteChange(ctx context.Context, db *gorm.DB, change Change) (Quote, error) {
-	err := checkChange(ctx, db, change)
+	quote, err := s.checkAndPrice(ctx, db, change)
 	if violation, ok := apperror.As(err); ok && violation.Kind == apperror.KindInvalid {
 		return Quote{Violation: violation}, nil
 	}
-	if err != nil || change.Next.Status == StatusCancelled {
+	return quote, err
+}
+
+func (s *Service) checkAndPrice(ctx context.Context, db *gorm.DB, change Change) (Quote, error) {
+	if err := checkChange(ctx, db, change); err != nil || change.Next.Status == StatusCancelled {
 		return Quote{}, err
 	}
 	ruleResult, err := s.rules.CheckChange(ctx, db, change)
-	return Quote{Violation: ruleResult.Violation, Seasons: ruleResult.Seasons}, err
+	if err != nil {
+		return Quote{}, err
+	}
+	price, err := s.pricer.PriceChange(ctx, db, change)
+	return Quote{Violation: ruleResult.Violation, Seasons: ruleResult.Seasons, Price: price}, err
 }
 
 func checkChange(ctx context.Context, db *gorm.DB, change Change) error {

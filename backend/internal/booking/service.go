@@ -24,6 +24,8 @@ type Input struct {
 	CheckOut civil.Date
 	Guests   int
 	Note     string
+	// Extras is nil to keep the current ones.
+	Extras []ExtraQuantity
 }
 
 func (input Input) applyTo(booking Booking) Booking {
@@ -40,13 +42,14 @@ func (input Input) applyTo(booking Booking) Booking {
 type Service struct {
 	db       *gorm.DB
 	clock    clockwork.Clock
+	pricer   Pricer
 	rules    RuleChecker
 	notifier Notifier
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clockwork.Clock, rules RuleChecker, notifier Notifier) *Service {
-	return &Service{db: db, clock: clock, rules: rules, notifier: notifier}
+func NewService(db *gorm.DB, clock clockwork.Clock, pricer Pricer, rules RuleChecker, notifier Notifier) *Service {
+	return &Service{db: db, clock: clock, pricer: pricer, rules: rules, notifier: notifier}
 }
 
 // CreateBooking creates a booking with the client's bookingID. When callerID has already created

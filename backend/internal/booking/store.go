@@ -23,6 +23,7 @@ func (s *Service) applyChange(ctx context.Context, tx *gorm.DB, change Change) e
 	if quote.Violation != nil {
 		return quote.Violation
 	}
+	change.Next.Price = quote.Price
 	return s.storeChange(ctx, tx, change)
 }
 
@@ -30,6 +31,9 @@ func (s *Service) applyChange(ctx context.Context, tx *gorm.DB, change Change) e
 func (s *Service) storeChange(ctx context.Context, tx *gorm.DB, change Change) error {
 	change.Next.Version = change.Previous.Version + 1
 	if err := writeRow(ctx, tx, change); err != nil {
+		return err
+	}
+	if err := s.pricer.StoreCharge(ctx, tx, change); err != nil {
 		return err
 	}
 	if err := s.notifier.NotifyChange(ctx, tx, change); err != nil {

@@ -52,6 +52,14 @@ func (m Membership) RequireAdmin() error {
 	return nil
 }
 
+// RequireFinancialAdmin fails unless the member is a financial admin.
+func (m Membership) RequireFinancialAdmin() error {
+	if !m.HasRole(RoleFinancialAdmin) {
+		return apperror.Forbidden("Only a financial admin of this family can do that.")
+	}
+	return nil
+}
+
 func queryActiveMemberships(db *gorm.DB) gorm.ChainInterface[Membership] {
 	return gorm.G[Membership](db).Where("memberships.status = ?", StatusActive)
 }

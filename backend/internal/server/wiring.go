@@ -10,6 +10,7 @@ import (
 	"kinstay/internal/bookingnotification"
 	"kinstay/internal/bookingrule"
 	"kinstay/internal/config"
+	"kinstay/internal/cost"
 	"kinstay/internal/group"
 	"kinstay/internal/invite"
 	"kinstay/internal/media"
@@ -25,6 +26,7 @@ type (
 	authHandler         = auth.Handler
 	bookingHandler      = booking.Handler
 	bookingRuleHandler  = bookingrule.Handler
+	costHandler         = cost.Handler
 	groupHandler        = group.Handler
 	inviteHandler       = invite.Handler
 	notificationHandler = notification.Handler
@@ -38,6 +40,7 @@ type handlers struct {
 	*authHandler
 	*bookingHandler
 	*bookingRuleHandler
+	*costHandler
 	*groupHandler
 	*healthHandler
 	*inviteHandler
@@ -63,7 +66,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	invites := invite.NewService(db, clock, deps.Mailer, settings.AppURL)
 	properties := property.NewService(db)
 	bookingNotifications := bookingnotification.NewService(db, clock)
-	bookings := booking.NewService(db, clock, bookingrule.Checker{}, bookingNotifications)
+	bookings := booking.NewService(db, clock, cost.Pricer{}, bookingrule.Checker{}, bookingNotifications)
 	albums := album.NewService(db)
 	accounts := account.NewService(db, clock, groups, bookings)
 	uploads := media.NewService(db, clock, mediaFiles, albums)
@@ -87,6 +90,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			auth.NewHandler(sessions, invites),
 			booking.NewHandler(bookings),
 			bookingrule.NewHandler(bookingrule.NewService(db), clock),
+			cost.NewHandler(cost.NewService(db)),
 			group.NewHandler(groups),
 			&healthHandler{db: db, hub: hub},
 			invite.NewHandler(invites),

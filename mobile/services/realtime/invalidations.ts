@@ -1,8 +1,20 @@
 import type { RealtimeEventType } from '@/services/api/generated';
 import type { OperationId } from '@/services/query/invalidate';
 
+/** The queries that change when a charge or a payment does. */
+export const LEDGER_QUERIES: OperationId[] = [
+  'listBalances',
+  'listLedgerEntries',
+  'listLedgerYears',
+];
+
 /** The queries that change when a booking does. */
-export const BOOKING_QUERIES: OperationId[] = ['listBookings', 'getBooking', 'quoteBooking'];
+export const BOOKING_QUERIES: OperationId[] = [
+  'listBookings',
+  'getBooking',
+  'quoteBooking',
+  ...LEDGER_QUERIES,
+];
 
 /** The queries that change when an album or one of its photos does. */
 export const ALBUM_QUERIES: OperationId[] = ['listAlbums', 'getAlbum', 'listPhotos', 'getPhoto'];
@@ -14,8 +26,10 @@ const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
   'booking.cancelled': BOOKING_QUERIES,
   'bookingRule.updated': ['quoteBooking'],
   'group.updated': ['listGroups'],
+  'ledger.updated': [...LEDGER_QUERIES, 'getPaymentInfo'],
   'member.updated': [...BOOKING_QUERIES, 'listGroups', 'listMembers', 'listInvites'],
-  'property.updated': ['listProperties'],
+  'property.updated': ['listProperties', 'listRates'],
+  'rate.updated': ['listRates', 'quoteBooking'],
   'turn.open': ['quoteBooking'],
 };
 

@@ -1,0 +1,18 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export type SharedFile = {
+  /** With its extension, from which iOS takes the file's type. */
+  name: string;
+  mimeType: string;
+  content: string | Uint8Array<ArrayBuffer>;
+};
+
+/** Opens the system share sheet with a file. iOS cannot present it while a sheet is closing. */
+export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  // The file stays in the cache, because an Android app may read it after the sheet has closed.
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType });
+}
