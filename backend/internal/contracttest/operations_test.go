@@ -14,6 +14,7 @@ import (
 
 // publicOperationIDs need no session.
 var publicOperationIDs = []string{
+	"downloadCalendarFeed",
 	"getHealth",
 	"previewInvite",
 	"requestSignIn",
@@ -43,6 +44,7 @@ var requestBuilders = lo.Assign(
 	bookingRequestBuilders,
 	bookingRuleRequestBuilders,
 	costRequestBuilders,
+	calendarFeedRequestBuilders,
 	groupRequestBuilders,
 	notificationRequestBuilders,
 	propertyRequestBuilders,

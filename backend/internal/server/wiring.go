@@ -9,6 +9,7 @@ import (
 	"kinstay/internal/booking"
 	"kinstay/internal/bookingnotification"
 	"kinstay/internal/bookingrule"
+	"kinstay/internal/calendarfeed"
 	"kinstay/internal/config"
 	"kinstay/internal/cost"
 	"kinstay/internal/group"
@@ -17,6 +18,7 @@ import (
 	"kinstay/internal/notification"
 	"kinstay/internal/property"
 	"kinstay/internal/realtime"
+	"kinstay/internal/turnnotification"
 )
 
 // The aliases give each embedded Handler its own field name.
@@ -25,6 +27,7 @@ type (
 	albumHandler        = album.Handler
 	authHandler         = auth.Handler
 	bookingHandler      = booking.Handler
+	calendarFeedHandler = calendarfeed.Handler
 	bookingRuleHandler  = bookingrule.Handler
 	costHandler         = cost.Handler
 	groupHandler        = group.Handler
@@ -39,6 +42,7 @@ type handlers struct {
 	*albumHandler
 	*authHandler
 	*bookingHandler
+	*calendarFeedHandler
 	*bookingRuleHandler
 	*costHandler
 	*groupHandler
@@ -71,6 +75,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	accounts := account.NewService(db, clock, groups, bookings)
 	uploads := media.NewService(db, clock, mediaFiles, albums)
 	mediaHandler := media.NewHandler(uploads)
+	turnNotifications := turnnotification.NewService(db, clock)
 	notifications := notification.NewService(db, clock, notification.Options{
 		Logger:     deps.Logger,
 		Mailer:     deps.Mailer,
@@ -78,6 +83,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 		AppURL:     settings.AppURL,
 		Resolvers: map[notification.Event]notification.Resolver{
 			notification.EventNewBooking: notification.NewResolver(bookingNotifications.ResolveChange),
+			notification.EventTurnOpen:   notification.NewResolver(turnNotifications.ResolveTurn),
 			notification.EventDayBefore:  notification.NewResolver(bookingNotifications.ResolveReminder),
 		},
 	})
@@ -89,6 +95,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			album.NewHandler(albums),
 			auth.NewHandler(sessions, invites),
 			booking.NewHandler(bookings),
+			calendarfeed.NewHandler(calendarfeed.NewService(db, clock, settings)),
 			bookingrule.NewHandler(bookingrule.NewService(db), clock),
 			cost.NewHandler(cost.NewService(db)),
 			group.NewHandler(groups),
@@ -105,6 +112,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 		jobs: []job{
 			{"delete expired sign-in rows", "@hourly", sessions.DeleteExpiredRows},
 			{"delete unused uploads", "@every 1m", uploads.DeleteUnusedUploads},
+			{"announce open windows", "* * * * *", turnNotifications.AnnounceOpenWindows},
 			{"enqueue reminders", "* * * * *", bookingNotifications.EnqueueReminders},
 			{"dispatch notifications", "@every 2s", notifications.DispatchNotifications},
 			{"deliver pushes", "@every 2s", notifications.DeliverPushes},
