@@ -10,6 +10,7 @@ import { mockApi } from './mockApi';
  */
 export function mockDefaultResponses(): void {
   mockApi('getCurrentUser', buildUser());
+  mockApi('listBookingRules', { items: [] });
   mockApi('listBookings', { items: [] });
   mockApi('listGroups', { items: [buildGroup()] });
   mockApi('listMembers', { items: [buildMember()] });

@@ -34,6 +34,11 @@ export function addMonths(month: string, monthCount: number): string {
   return dayjs.utc(month).add(monthCount, 'month').format(MONTH_FORMAT);
 }
 
+/** February 29 becomes February 28 in a common year. */
+export function addYears(date: string, yearCount: number): string {
+  return dayjs.utc(date).add(yearCount, 'year').format(DATE_FORMAT);
+}
+
 export function setYear(month: string, year: number): string {
   return dayjs.utc(month).year(year).format(MONTH_FORMAT);
 }

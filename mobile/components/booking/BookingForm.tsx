@@ -85,7 +85,7 @@ export function BookingForm({
         initialMonth={initialMonth}
         editedBooking={editedBooking}
       />
-      {!saveViolation && <QuoteBanner dates={values} quote={quote} />}
+      {!saveViolation && <QuoteBanner dates={values} ownerId={values.userId} quote={quote} />}
       <ListCard>
         <Stepper
           label="Guests"

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { type DimensionValue, Pressable, StyleSheet, Text } from 'react-native';
+import { Pressable, StyleSheet, Text } from 'react-native';
 
-import { MAX_GRID_FONT_SCALE } from '@/components/calendar/monthMetrics';
+import { MAX_GRID_FONT_SCALE, toPercentage } from '@/components/calendar/monthMetrics';
 import { useMonthViewData } from '@/components/calendar/MonthViewContext';
 import type { BarSegment } from '@/utils/barSegments';
 import { type BookingEntry, describeBooking } from '@/utils/bookingEntries';
@@ -12,10 +12,6 @@ type BookingBarProps = { segment: BarSegment<BookingEntry>; top: number; height:
 
 const END_RADIUS = 14;
 const END_MARGIN = 1.5;
-
-function toPercentage(dayCount: number): DimensionValue {
-  return `${(dayCount / DAYS_PER_WEEK) * 100}%`;
-}
 
 export function BookingBar({ segment, top, height }: BookingBarProps) {
   const { colors } = useMonthViewData();

@@ -6,8 +6,10 @@ import { CalendarLayout } from '@/components/calendar/CalendarLayout';
 import { CalendarToolbar } from '@/components/calendar/CalendarToolbar';
 import { MonthView } from '@/components/calendar/MonthView';
 import { PropertyFilter } from '@/components/calendar/PropertyFilter';
+import { SeasonLinks } from '@/components/calendar/SeasonLinks';
 import { useCalendarData } from '@/components/calendar/useCalendarData';
 import { useCalendarPeriod } from '@/components/calendar/useCalendarPeriod';
+import { YearNightsLink } from '@/components/calendar/YearNightsLink';
 import { YearSwipeArea } from '@/components/calendar/YearSwipeArea';
 import { YearView } from '@/components/calendar/YearView';
 import { QueryView } from '@/components/ui/QueryView';
@@ -23,8 +25,8 @@ export function CalendarContent({ properties }: { properties: Property[] }) {
   const { mode, month } = period;
   const year = getYear(month);
   const data = useCalendarData(properties, year, today);
-  const { bookings, visibleProperties } = data;
-  const gridProps = { bookings, properties: visibleProperties, today };
+  const { bookings, seasons, visibleProperties } = data;
+  const gridProps = { bookings, properties: visibleProperties, seasons, today };
 
   const bookFromDate = useCallback(
     (checkIn: string) => {
@@ -50,9 +52,12 @@ export function CalendarContent({ properties }: { properties: Property[] }) {
       <CalendarLayout toolbar={toolbar}>
         <QueryView query={data.query}>
           {() => (
-            <YearSwipeArea period={period}>
-              <YearView year={year} onMonthPress={period.openMonth} {...gridProps} />
-            </YearSwipeArea>
+            <>
+              <YearSwipeArea period={period}>
+                <YearView year={year} onMonthPress={period.openMonth} {...gridProps} />
+              </YearSwipeArea>
+              <YearNightsLink year={year} bookings={bookings} />
+            </>
           )}
         </QueryView>
       </CalendarLayout>
@@ -67,6 +72,7 @@ export function CalendarContent({ properties }: { properties: Property[] }) {
         onDayPress={bookFromDate}
         {...gridProps}
       />
+      <SeasonLinks month={month} seasons={seasons} today={today} />
     </CalendarLayout>
   );
 }

@@ -3,10 +3,11 @@ import Svg, { Path } from 'react-native-svg';
 
 import { MiniMonthDays } from '@/components/calendar/MiniMonthDays';
 import { MAX_GRID_FONT_SCALE } from '@/components/calendar/monthMetrics';
+import { SEASON_MARK_OPACITY, type SeasonMark } from '@/components/calendar/seasonMarks';
 import { Text } from '@/components/ui/Text';
 import type { Booking, Property } from '@/services/api/generated';
-import { spacing } from '@/theme';
-import { intersectsMonth } from '@/utils/bookingDates';
+import { spacing, useTheme } from '@/theme';
+import { type BookingDates, intersectsMonth } from '@/utils/bookingDates';
 import { DAYS_PER_WEEK, getMonth, listWeekStarts } from '@/utils/dates';
 import { firstWeekday } from '@/utils/firstWeekday';
 import { formatCount } from '@/utils/formatCount';
@@ -17,6 +18,7 @@ type MiniMonthProps = {
   month: string;
   bookings: Booking[];
   properties: Property[];
+  seasons: SeasonMark[];
   today: string;
   fontSize: number;
   onPress: (month: string) => void;
@@ -28,17 +30,29 @@ export function MiniMonth({
   month,
   bookings,
   properties,
+  seasons,
   today,
   fontSize,
   onPress,
 }: MiniMonthProps) {
+  const { scheme } = useTheme();
   const weekStarts = listWeekStarts(month, firstWeekday);
   const monthBookings = bookings.filter((booking) => intersectsMonth(booking, month));
+  const monthSeasons = seasons.filter((season) => intersectsMonth(season, month));
   const laneHeight = properties.length <= 2 ? 3 : 2;
   const rowHeight = fontSize + Math.max(properties.length, 2) * laneHeight + ROW_GAP;
   const firstLaneOffset = (rowHeight + fontSize + laneHeight) / 2 + 1;
   // A row's text is centred in it, so its lanes reach into the top half of the next row.
   const height = (weekStarts.length + 0.5) * rowHeight;
+
+  function getLaneProps(property: Property, ranges: BookingDates[]) {
+    return {
+      d: buildNightPath(ranges, { month, weekStarts, rowHeight }),
+      transform: `translate(0 ${firstLaneOffset + properties.indexOf(property) * laneHeight})`,
+      stroke: property.color,
+      strokeWidth: laneHeight,
+    };
+  }
 
   return (
     <Pressable
@@ -57,7 +71,7 @@ export function MiniMonth({
         {formatMonthName(month, 'short')}
       </Text>
       <View aria-hidden style={{ height }}>
-        {monthBookings.length > 0 && (
+        {monthBookings.length + monthSeasons.length > 0 && (
           <Svg
             width="100%"
             height={height}
@@ -65,16 +79,20 @@ export function MiniMonth({
             preserveAspectRatio="none"
             style={styles.lanes}
           >
-            {properties.map(({ id, color }, laneIndex) => (
+            {monthSeasons.map((season) => (
               <Path
-                key={id}
-                d={buildNightPath(
-                  monthBookings.filter(({ propertyId }) => propertyId === id),
-                  { month, weekStarts, rowHeight },
+                key={season.rule.id}
+                {...getLaneProps(season.property, [season])}
+                strokeOpacity={SEASON_MARK_OPACITY[scheme]}
+              />
+            ))}
+            {properties.map((property) => (
+              <Path
+                key={property.id}
+                {...getLaneProps(
+                  property,
+                  monthBookings.filter(({ propertyId }) => propertyId === property.id),
                 )}
-                transform={`translate(0 ${firstLaneOffset + laneIndex * laneHeight})`}
-                stroke={color}
-                strokeWidth={laneHeight}
               />
             ))}
           </Svg>

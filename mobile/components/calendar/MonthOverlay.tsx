@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MonthBars } from '@/components/calendar/MonthBars';
 import type { OverlayComponentProps } from '@/components/calendar/MonthList';
+import { MonthSeasons } from '@/components/calendar/MonthSeasons';
 import { VisibleMonthContext } from '@/components/calendar/VisibleMonthContext';
 import { getMonth } from '@/utils/dates';
 
@@ -16,6 +17,7 @@ export function MonthOverlay({ current }: OverlayComponentProps) {
 
   return (
     <View {...(!isVisible && HIDDEN_PROPS)} style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <MonthSeasons month={month} />
       <MonthBars month={month} />
     </View>
   );

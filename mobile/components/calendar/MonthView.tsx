@@ -18,13 +18,14 @@ export function MonthView({
   onMonthChange,
   bookings,
   properties,
+  seasons,
   today,
   onDayPress,
 }: MonthViewProps) {
   const { colors } = useTheme();
   const data = useMemo(
-    () => ({ bookings, properties, today, colors, onDayPress }),
-    [bookings, properties, today, colors, onDayPress],
+    () => ({ bookings, properties, seasons, today, colors, onDayPress }),
+    [bookings, properties, seasons, today, colors, onDayPress],
   );
 
   return (

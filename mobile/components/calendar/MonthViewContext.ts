@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { SeasonMark } from '@/components/calendar/seasonMarks';
 import type { Property } from '@/services/api/generated';
 import type { Colors } from '@/theme';
 import type { BookingEntry } from '@/utils/bookingEntries';
@@ -8,6 +9,7 @@ export type MonthViewData = {
   bookings: BookingEntry[];
   /** One lane each, in this order. */
   properties: Property[];
+  seasons: SeasonMark[];
   today: string;
   /** Passed down so that a hundred days and bars do not each subscribe to the theme. */
   colors: Colors;

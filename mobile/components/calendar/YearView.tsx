@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MiniMonth } from '@/components/calendar/MiniMonth';
+import type { SeasonMark } from '@/components/calendar/seasonMarks';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import type { Booking, Property } from '@/services/api/generated';
 import { spacing } from '@/theme';
@@ -11,6 +12,7 @@ type YearViewProps = {
   year: number;
   bookings: Booking[];
   properties: Property[];
+  seasons: SeasonMark[];
   today: string;
   onMonthPress: (month: string) => void;
 };

@@ -1,3 +1,7 @@
+import type { DimensionValue } from 'react-native';
+
+import { DAYS_PER_WEEK } from '@/utils/dates';
+
 /** Grid cells have a fixed size, so their text grows only this much. The agenda scales fully. */
 export const MAX_GRID_FONT_SCALE = 1.2;
 
@@ -18,4 +22,9 @@ export function getLaneOffset(laneIndex: number, laneCount: number): number {
 
 export function getRowHeight(laneCount: number): number {
   return getLaneOffset(Math.max(laneCount, 1), laneCount) + ROW_BOTTOM_PADDING;
+}
+
+/** Returns `dayCount` columns as a share of the row's width. */
+export function toPercentage(dayCount: number): DimensionValue {
+  return `${(dayCount / DAYS_PER_WEEK) * 100}%`;
 }

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 
+import { toSeasonMarks } from '@/components/calendar/seasonMarks';
 import { useBookingEntries } from '@/hooks/useBookingEntries';
+import { useBookingRules } from '@/hooks/useBookingRules';
 import { useBookings } from '@/hooks/useBookings';
 import type { Booking, Property } from '@/services/api/generated';
 import { usePropertyFilterStore } from '@/stores/propertyFilter';
@@ -8,9 +10,10 @@ import { intersectsRange } from '@/utils/bookingDates';
 
 export type CalendarData = ReturnType<typeof useCalendarData>;
 
-/** Loads the bookings around `year` and applies the property filter. */
+/** Loads the seasons and the bookings around `year`, and applies the property filter. */
 export function useCalendarData(properties: Property[], year: number, today: string) {
   const query = useBookings(year, today);
+  const { data: rules } = useBookingRules();
   const hiddenPropertyIds = usePropertyFilterStore((state) => state.hiddenPropertyIds);
 
   const listedProperties = useMemo(
@@ -22,8 +25,12 @@ export function useCalendarData(properties: Property[], year: number, today: str
     [listedProperties, hiddenPropertyIds],
   );
   const bookings = useBookingEntries(query.data, visibleProperties);
+  const seasons = useMemo(
+    () => toSeasonMarks(rules ?? [], visibleProperties),
+    [rules, visibleProperties],
+  );
 
-  return { query, listedProperties, visibleProperties, bookings };
+  return { query, listedProperties, visibleProperties, bookings, seasons };
 }
 
 /** An archived property is listed only in the years in which it has bookings. */

@@ -4,14 +4,19 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCurrentGroup } from '@/hooks/useGroups';
-import { isAdmin } from '@/utils/roles';
+import { canManageProperty, isAdmin } from '@/utils/roles';
 
-type AdminOnlyProps = { title: string; children: ReactNode };
+type AdminOnlyProps = {
+  title: string;
+  /** Also admits the admins of this property. */
+  propertyId?: string;
+  children: ReactNode;
+};
 
 /** Replaces an admin screen with an explanation when another member opens a link to it. */
-export function AdminOnly({ title, children }: AdminOnlyProps) {
+export function AdminOnly({ title, propertyId, children }: AdminOnlyProps) {
   const group = useCurrentGroup();
-  if (isAdmin(group)) return children;
+  if (propertyId ? canManageProperty(group, propertyId) : isAdmin(group)) return children;
   return (
     <Screen header={<ScreenHeader title={title} fallbackHref="/more" />}>
       <EmptyState

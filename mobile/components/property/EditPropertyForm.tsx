@@ -1,5 +1,10 @@
+import { router } from 'expo-router';
+
 import { Divider } from '@/components/ui/Divider';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/Toast';
 import { useUpdateProperty } from '@/hooks/useProperties';
 import type { Property } from '@/services/api/generated';
@@ -40,6 +45,14 @@ export function EditPropertyForm({ property }: { property: Property }) {
     >
       {property.archived && <ArchivedPropertyBanner property={property} />}
       <PropertyFields form={form} />
+      <ListCard>
+        <ListRow
+          title="Booking rules"
+          subtitle="Seasons, turns and limits on nights"
+          leading={<IconTile icon="sunny" />}
+          onPress={() => router.push(`/properties/${property.id}/rules`)}
+        />
+      </ListCard>
       <Divider />
       {!property.archived && <ArchivePropertyButton property={property} />}
       <DeletePropertyButton property={property} onDeleted={handleDeleted} />

@@ -12,6 +12,7 @@ export const LEDGER_QUERIES: OperationId[] = [
 export const BOOKING_QUERIES: OperationId[] = [
   'listBookings',
   'getBooking',
+  'getBookingRule',
   'quoteBooking',
   ...LEDGER_QUERIES,
 ];
@@ -19,18 +20,20 @@ export const BOOKING_QUERIES: OperationId[] = [
 /** The queries that change when an album or one of its photos does. */
 export const ALBUM_QUERIES: OperationId[] = ['listAlbums', 'getAlbum', 'listPhotos', 'getPhoto'];
 
+const RULE_QUERIES: OperationId[] = ['listBookingRules', 'getBookingRule', 'quoteBooking'];
+
 const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
   'album.updated': ALBUM_QUERIES,
   'booking.created': [...BOOKING_QUERIES, 'listProperties'],
   'booking.updated': BOOKING_QUERIES,
   'booking.cancelled': BOOKING_QUERIES,
-  'bookingRule.updated': ['quoteBooking'],
+  'bookingRule.updated': RULE_QUERIES,
   'group.updated': ['listGroups'],
   'ledger.updated': [...LEDGER_QUERIES, 'getPaymentInfo'],
   'member.updated': [...BOOKING_QUERIES, 'listGroups', 'listMembers', 'listInvites'],
-  'property.updated': ['listProperties', 'listRates'],
+  'property.updated': [...RULE_QUERIES, 'listProperties', 'listRates'],
   'rate.updated': ['listRates', 'quoteBooking'],
-  'turn.open': ['quoteBooking'],
+  'turn.open': RULE_QUERIES,
 };
 
 /** Returns the queries that an event makes stale, or none for a newer server's unknown type. */

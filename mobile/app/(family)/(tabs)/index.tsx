@@ -1,3 +1,4 @@
+import { TurnOpenBanners } from '@/components/bookingRule/TurnOpenBanners';
 import { Column, Columns } from '@/components/home/Columns';
 import { SetupPrompt } from '@/components/home/SetupPrompt';
 import { UpcomingBookings } from '@/components/home/UpcomingBookings';
@@ -11,6 +12,7 @@ export default function HomeScreen() {
     <Screen wide onRefresh={refetchQueries}>
       <Columns>
         <Column>
+          <TurnOpenBanners />
           <SetupPrompt />
         </Column>
         <Column>

@@ -1,0 +1,74 @@
+import { Badge } from '@/components/ui/Badge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useToday } from '@/hooks/useToday';
+import type { MemberNights, PickingGroup } from '@/services/api/generated';
+import { formatCount } from '@/utils/formatCount';
+import { formatDateRange } from '@/utils/formatDate';
+import { sumNights } from '@/utils/memberNights';
+
+import { describeTimeZone, formatWindowTime } from './describeRule';
+import { OrderMarker } from './OrderMarker';
+import type { LoadedRule } from './RuleLoader';
+
+const openBadge = <Badge tone="success" label="Open now" />;
+
+/** Shows who books when. A season that is always open has no order to show. */
+export function PickingOrder({ rule, property }: Omit<LoadedRule, 'members'>) {
+  const userId = useCurrentUser().id;
+  const today = useToday(property);
+  const timeZoneNote = describeTimeZone(property);
+  if (!rule.openAllAt) return null;
+
+  function renderGroup(group: PickingGroup) {
+    const status = group.windowStatus;
+    return (
+      <ListRow
+        key={group.id}
+        title={group.memberIds.includes(userId) ? `${group.name} (you)` : group.name}
+        subtitle={describeWindow(group, rule.memberNights, today)}
+        leading={
+          <OrderMarker status={status} content={status === 'closed' ? 'checkmark' : group.order} />
+        }
+        trailing={status === 'open' && openBadge}
+      />
+    );
+  }
+
+  const isOpenToAll = rule.openToAll && today <= rule.seasonEnd;
+  return (
+    <>
+      <SectionHeader title="Picking order" />
+      <ListCard>
+        {rule.pickingGroups.map(renderGroup)}
+        <ListRow
+          title="Open to everyone"
+          subtitle={`From ${formatWindowTime(rule.openAllAt, today)}`}
+          leading={<OrderMarker content="people" status={isOpenToAll ? 'open' : 'upcoming'} />}
+          trailing={isOpenToAll && openBadge}
+        />
+      </ListCard>
+      {timeZoneNote ? (
+        <Text variant="caption" tone="muted">
+          {timeZoneNote}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+function describeWindow(group: PickingGroup, memberNights: MemberNights[], today: string): string {
+  switch (group.windowStatus) {
+    case 'upcoming':
+      return `Opens ${formatWindowTime(group.windowStart, today)}`;
+    case 'open':
+      return `Until ${formatWindowTime(group.windowEnd, today)}`;
+    case 'closed': {
+      const nights = formatCount(sumNights(memberNights, group.memberIds), 'night');
+      return `${formatDateRange(group.windowStart, group.windowEnd)} · ${nights} booked`;
+    }
+  }
+}

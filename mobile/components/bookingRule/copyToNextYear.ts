@@ -1,0 +1,36 @@
+import { addDays, addYears, countDays } from '@/utils/dates';
+import { addDaysToDateTime, splitDateTime } from '@/utils/localDateTime';
+import { rotateGroups } from '@/utils/pickingSchedule';
+
+import type { RuleFormValues } from './ruleFormValues';
+
+/** Matches "2027", and "2027–28" with its two-digit end. */
+const YEAR_PATTERN = /\b20\d\d(?:\s?[-–/]\s?\d\d)?\b/g;
+
+/** Moves a season on by a year, with last year's first picking group last. */
+export function copyToNextYear(values: RuleFormValues): RuleFormValues {
+  // Every time moves by the same number of days, so that a leap day changes no window's length.
+  const firstTime = values.pickingGroups.at(0)?.windowStart ?? values.openAllAt;
+  function moveTime(localDateTime: string) {
+    const firstDate = splitDateTime(firstTime).date;
+    return addDaysToDateTime(localDateTime, countDays(firstDate, addYears(firstDate, 1)));
+  }
+
+  return {
+    ...values,
+    name: values.name.replace(YEAR_PATTERN, incrementNumbers),
+    seasonStart: addYears(values.seasonStart, 1),
+    // Moving the day after keeps a season that ends with February at the end of February.
+    seasonEnd: addDays(addYears(addDays(values.seasonEnd, 1), 1), -1),
+    pickingGroups: rotateGroups(values.pickingGroups).map((group) => ({
+      ...group,
+      windowStart: moveTime(group.windowStart),
+      windowEnd: moveTime(group.windowEnd),
+    })),
+    openAllAt: values.openAllAt && moveTime(values.openAllAt),
+  };
+}
+
+function incrementNumbers(text: string): string {
+  return text.replace(/\d+/g, (digits) => String(Number(digits) + 1));
+}
