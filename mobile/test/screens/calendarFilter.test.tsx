@@ -1,18 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBooking, buildOtherMemberBooking } from '@/test/builders/booking';
 import { buildProperty } from '@/test/builders/property';
-import { pressButton } from '@/test/interactions';
+import { pressButton, pressControl } from '@/test/interactions';
 import { mockApi } from '@/test/mockApi';
 import { mockBookings } from '@/test/mockBookings';
 import { renderApp } from '@/test/renderApp';
 
 const skiCabin = buildProperty({ id: 'property-2', name: 'Ski Cabin' });
-
-async function toggleProperty(name: string) {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
-}
 
 beforeEach(() => {
   mockApi('listProperties', { items: [buildProperty(), skiCabin] });
@@ -23,7 +19,7 @@ test('turning a chip off hides the bookings of that property only', async () => 
   await renderApp('/calendar');
   await screen.findByText('Jonas Lindqvist');
 
-  await toggleProperty('Ski Cabin');
+  await pressControl('checkbox', 'Ski Cabin');
 
   expect(screen.queryByRole('button', { name: /Jonas Lindqvist/ })).not.toBeOnTheScreen();
   expect(screen.getByText('You')).toBeOnTheScreen();
@@ -32,7 +28,7 @@ test('turning a chip off hides the bookings of that property only', async () => 
 test('the filter is stored on the device', async () => {
   await renderApp('/calendar');
 
-  await toggleProperty('Ski Cabin');
+  await pressControl('checkbox', 'Ski Cabin');
 
   expect(await AsyncStorage.getItem('kinstay.propertyFilter')).toContain(skiCabin.id);
 });
@@ -40,8 +36,8 @@ test('the filter is stored on the device', async () => {
 test('with every chip off, the agenda says to choose a property', async () => {
   await renderApp('/calendar');
 
-  await toggleProperty('Lake House');
-  await toggleProperty('Ski Cabin');
+  await pressControl('checkbox', 'Lake House');
+  await pressControl('checkbox', 'Ski Cabin');
 
   expect(screen.getByText('Choose a property above to see its stays')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 import { buildBooking, buildOtherMemberBooking } from '@/test/builders/booking';
 import { buildProperty } from '@/test/builders/property';
 import { setDeviceTimeZone } from '@/test/deviceTimeZone';
-import { pressButton } from '@/test/interactions';
+import { pressButton, pressControl } from '@/test/interactions';
 import { mockApi } from '@/test/mockApi';
 import { mockBookings, suspendListBookings } from '@/test/mockBookings';
 import { emitRealtimeEvent } from '@/test/realtime';
@@ -103,7 +103,7 @@ test('the title opens a picker that jumps to a month of another year', async () 
 
   await userEvent.press(await findTitle('July 2027'));
   await pressButton('Next year');
-  await userEvent.press(screen.getByRole('radio', { name: 'March 2028' }));
+  await pressControl('radio', 'March 2028');
 
   expect(
     await screen.findByRole('button', { name: 'Wednesday, March 15, 2028' }),

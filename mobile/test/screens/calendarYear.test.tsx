@@ -1,15 +1,15 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildBooking } from '@/test/builders/booking';
-import { pressButton } from '@/test/interactions';
+import { pressButton, pressControl } from '@/test/interactions';
 import { mockBookings } from '@/test/mockBookings';
 import { renderApp } from '@/test/renderApp';
 
 async function openYearView() {
   mockBookings(buildBooking({ checkIn: '2027-12-28', checkOut: '2028-01-03' }));
   await renderApp('/calendar');
-  await userEvent.press(await screen.findByRole('tab', { name: 'Year' }));
+  await pressControl('tab', 'Year');
   await screen.findByLabelText('January 2027, 0 stays');
 }
 
@@ -32,7 +32,7 @@ test('a booking over New Year is also in the year selected with the picker', asy
   await openYearView();
 
   await pressButton('2027, choose a year');
-  await userEvent.press(await screen.findByRole('radio', { name: '2028' }));
+  await pressControl('radio', '2028');
 
   expect(await screen.findByLabelText('January 2028, 1 stay')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { setPropertyVisible } from '@/stores/propertyFilter';
 import { buildBooking, buildOtherMemberBooking } from '@/test/builders/booking';
 import { buildGroup } from '@/test/builders/group';
 import { buildMember } from '@/test/builders/member';
-import { fillField, pressButton } from '@/test/interactions';
+import { fillField, pressButton, pressControl } from '@/test/interactions';
 import { mockApi, mockApiError } from '@/test/mockApi';
 import { mockBookings, suspendListBookings } from '@/test/mockBookings';
 import { goOffline, goOnline } from '@/test/network';
@@ -195,7 +195,7 @@ test('an admin books for another member', async () => {
   await selectDates();
 
   await pressButton(/^Booked for/);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Jonas Lindqvist' }));
+  await pressControl('radio', 'Jonas Lindqvist');
   await pressButton('Save');
 
   expect(createBooking.mock.lastCall?.[0].body.userId).toBe(otherMember.userId);
