@@ -3,8 +3,5 @@ import { defineConfig } from '@hey-api/openapi-ts';
 export default defineConfig({
   input: '../backend/api/openapi.yaml',
   output: 'services/api/generated',
-  plugins: [
-    { name: '@hey-api/client-axios', runtimeConfigPath: '../clientConfig', throwOnError: true },
-    '@tanstack/react-query',
-  ],
+  plugins: [{ name: '@hey-api/client-axios', throwOnError: true }, '@tanstack/react-query'],
 });

@@ -7,11 +7,13 @@ import { QueryProvider } from '@/components/app/QueryProvider';
 import { RootNavigator } from '@/components/app/RootNavigator';
 import { ToastHost } from '@/components/ui/Toast';
 import { useRememberLaunchLink } from '@/hooks/useReturnLink';
+import { configureApiClient } from '@/services/api/clientConfig';
 import { trackDeviceState } from '@/services/query/deviceState';
 
 export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
+configureApiClient();
 trackDeviceState();
 
 export default function RootLayout() {

@@ -48,7 +48,7 @@ export function mockApiError<Id extends OperationId>(
 export function resetMockApi(): void {
   handlers.clear();
   unexpectedRequests.clear();
-  client.instance.defaults.adapter = answerRequest;
+  client.setConfig({ adapter: answerRequest });
 }
 
 export function assertNoUnexpectedRequests(): void {

@@ -1,9 +1,9 @@
-import axios, { type AxiosError } from 'axios';
+import type { AxiosError } from 'axios';
 
 import { expireSession, getSessionToken } from '@/stores/session';
 
 import { apiUrl } from './apiUrl';
-import type { CreateClientConfig } from './generated/client.gen';
+import { client } from './generated/client.gen';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -14,9 +14,8 @@ function expireRejectedSession(error: AxiosError): never {
   throw error;
 }
 
-/** Called once by the generated client. */
-export const createClientConfig: CreateClientConfig = (config) => {
-  const instance = axios.create({ timeout: REQUEST_TIMEOUT_MS });
-  instance.interceptors.response.use(null, expireRejectedSession);
-  return { ...config, axios: instance, baseURL: apiUrl, auth: getSessionToken };
-};
+/** Connects the generated client to the server and the session. Call it once, at start. */
+export function configureApiClient(): void {
+  client.setConfig({ baseURL: apiUrl, auth: getSessionToken, timeout: REQUEST_TIMEOUT_MS });
+  client.instance.interceptors.response.use(null, expireRejectedSession);
+}

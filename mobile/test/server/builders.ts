@@ -4,20 +4,24 @@ import * as api from '@/services/api/generated';
 
 import { getSignInCode } from './mail';
 
+// Shared by Jest and Playwright, so nothing here may import React Native.
 // Every test creates its own accounts and groups, because test files share one server.
 
-/** A `session` for `renderApp`. To call the API as this user, pass `auth: account.token`. */
-type Account = { token: string; userId: string };
+/** A `session` for `renderApp` or `openApp`. To call the API as this user, pass `auth: account.token`. */
+export type Account = { token: string; userId: string };
 
 export function createUniqueEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
+/** Gives a device its own client IP, because sign-in emails are limited per IP. */
+export function createClientHeaders() {
+  return { 'X-Forwarded-For': `192.0.2.${randomInt(1, 255)}` };
+}
+
 export async function createAccount(displayName: string): Promise<Account> {
   const email = createUniqueEmail();
-  // Each account has its own client address, as sign-in emails are limited per address.
-  const headers = { 'X-Forwarded-For': `192.0.2.${randomInt(1, 255)}` };
-  await api.requestSignIn({ headers, body: { email } });
+  await api.requestSignIn({ headers: createClientHeaders(), body: { email } });
   const { data } = await api.verifySignIn({ body: { email, code: await getSignInCode(email) } });
   await api.updateCurrentUser({ auth: data.token, body: { displayName } });
   return { token: data.token, userId: data.user.id };
@@ -55,4 +59,18 @@ export async function addMember(fixture: GroupFixture, displayName: string): Pro
   const { token } = await createShareLink(fixture);
   await api.acceptInvite({ auth: member.token, path: { token } });
   return member;
+}
+
+/** Books the fixture's property for `owner`, by default for two guests. */
+export async function createBooking(
+  { property }: { property: api.Property },
+  owner: Account,
+  input: Partial<api.BookingInput> & Pick<api.BookingInput, 'checkIn' | 'checkOut'>,
+): Promise<api.Booking> {
+  const { data: booking } = await api.createBooking({
+    auth: owner.token,
+    path: { groupId: property.groupId },
+    body: { id: randomUUID(), propertyId: property.id, guests: 2, ...input },
+  });
+  return booking;
 }

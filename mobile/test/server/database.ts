@@ -10,7 +10,7 @@ pg.defaults.user = userInfo().username;
 
 /** Names a throwaway database, which the dev server creates when it starts. */
 export function reserveDatabase() {
-  const name = `kinstay_jest_${randomBytes(6).toString('hex')}`;
+  const name = `kinstay_test_${randomBytes(6).toString('hex')}`;
   const url = new URL(MAINTENANCE_URL);
   url.pathname = name;
   return { url: url.href, drop: () => dropDatabase(name) };

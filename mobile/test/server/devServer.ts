@@ -12,12 +12,18 @@ import { reserveDatabase } from './database';
 
 const HOST = '127.0.0.1';
 const BACKEND_DIRECTORY = path.join(__dirname, '../../../backend');
+const WEB_DIRECTORY = path.join(__dirname, '../../../build/web');
 
-export type DevServer = { url: string; stop: () => Promise<void> };
+export type DevServer = {
+  url: string;
+  /** Moves the server's clock to an RFC 3339 `instant`, and runs the jobs due by then. */
+  setClock: (instant: string) => Promise<void>;
+  stop: () => Promise<void>;
+};
 
 /** Builds and starts the dev server on a free port, with its own database and the test clock. */
 export async function startDevServer(): Promise<DevServer> {
-  const workingDirectory = mkdtempSync(path.join(tmpdir(), 'kinstay-jest-'));
+  const workingDirectory = mkdtempSync(path.join(tmpdir(), 'kinstay-test-'));
   execFileSync('go', ['build', '-o', workingDirectory, './dev'], { cwd: BACKEND_DIRECTORY });
 
   const database = reserveDatabase();
@@ -28,12 +34,15 @@ export async function startDevServer(): Promise<DevServer> {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
+      APP_URL: `${url}/app`,
       DATABASE_URL: database.url,
       LISTEN_HOST: HOST,
+      MEDIA_DIRECTORY: path.join(workingDirectory, 'media'),
       PORT: String(port),
       PUBLIC_URL: url,
-      // Lets `createAccount` give each account its own client address.
+      // For the header from `createClientHeaders`.
       TRUSTED_PROXIES: HOST,
+      WEB_DIRECTORY,
     },
   });
   const exit = once(serverProcess, 'exit');
@@ -47,12 +56,12 @@ export async function startDevServer(): Promise<DevServer> {
 
   try {
     await waitForLine(serverProcess.stdout, `API: ${url}`);
-    await setServerClock(url);
+    await setServerClock(url, TEST_NOW);
   } catch (error) {
     await stop();
     throw error;
   }
-  return { url, stop };
+  return { url, setClock: (instant) => setServerClock(url, instant), stop };
 }
 
 async function findFreePort(): Promise<number> {
@@ -72,8 +81,8 @@ function waitForLine(output: Readable, expectedLine: string): Promise<void> {
   });
 }
 
-async function setServerClock(url: string): Promise<void> {
-  const body = JSON.stringify({ now: TEST_NOW });
+async function setServerClock(url: string, instant: string): Promise<void> {
+  const body = JSON.stringify({ now: instant });
   const response = await fetch(`${url}/dev/clock`, { method: 'PUT', body });
   if (!response.ok) throw new Error(`PUT /dev/clock answered ${response.status}`);
 }

@@ -2,10 +2,12 @@ import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 
+import { client } from '@/services/api/generated/client.gen';
 import { TEST_NOW } from '@/test/clock';
 
-// Read when the API client is imported, so this file must not import it.
 process.env.EXPO_PUBLIC_API_URL = process.env.TEST_SERVER_URL;
+// Builders call the API before the app has configured the client.
+client.setConfig({ baseURL: process.env.TEST_SERVER_URL });
 
 Object.assign(globalThis, { WebSocket });
 configure({ asyncUtilTimeout: 30_000 });
