@@ -1,16 +1,22 @@
 import { ConfirmDialog } from './ConfirmDialog';
 
-type DiscardDialogProps = { isOpen: boolean; onConfirm: () => void; onClose: () => void };
+const FORM_WORDING = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
 
-/** Asks before a form with unsaved changes is closed. */
-export function DiscardDialog(props: DiscardDialogProps) {
-  return (
-    <ConfirmDialog
-      title="Discard changes?"
-      message="What you entered has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      {...props}
-    />
-  );
+export type DiscardWording = typeof FORM_WORDING;
+
+type DiscardDialogProps = {
+  isOpen: boolean;
+  wording?: DiscardWording;
+  onConfirm: () => void;
+  onClose: () => void;
+};
+
+/** Asks before unsaved changes are lost. */
+export function DiscardDialog({ wording = FORM_WORDING, ...props }: DiscardDialogProps) {
+  return <ConfirmDialog {...wording} {...props} />;
 }

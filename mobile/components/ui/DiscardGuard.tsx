@@ -2,11 +2,13 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardDialog, type DiscardWording } from './DiscardDialog';
 import { useBrowserExitGuard } from './useBrowserExitGuard';
 
+type DiscardGuardProps = { hasUnsavedChanges: boolean; wording?: DiscardWording };
+
 /** Asks before the screen is left by its header, a system back button or the iOS swipe. */
-export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+export function DiscardGuard({ hasUnsavedChanges, wording }: DiscardGuardProps) {
   const navigation = useNavigation();
   const [blockedNavigation, setBlockedNavigation] = useState<{ resume: () => void } | null>(null);
 
@@ -18,6 +20,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   return (
     <DiscardDialog
       isOpen={blockedNavigation !== null}
+      wording={wording}
       onConfirm={() => blockedNavigation?.resume()}
       onClose={() => setBlockedNavigation(null)}
     />

@@ -5,7 +5,7 @@ import { appendFile } from './devicePhotos';
 import type { PickedPhoto } from './types';
 
 /** Leaves time for one photo on a weak signal. */
-const UPLOAD_TIMEOUT_MS = 180_000;
+export const TRANSFER_TIMEOUT_MS = 180_000;
 
 type UploadOptions = { signal: AbortSignal; onProgress: (fraction: number) => void };
 
@@ -18,7 +18,7 @@ export async function uploadPhoto(photo: PickedPhoto, { signal, onProgress }: Up
     body: { files: [] },
     bodySerializer: () => form,
     signal,
-    timeout: UPLOAD_TIMEOUT_MS,
+    timeout: TRANSFER_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
   return data.items[0].storageKey;
