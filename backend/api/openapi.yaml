@@ -53,6 +53,55 @@ paths:
                 $ref: '#/components/schemas/User'
         default:
           $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteAccount
+      summary: Delete the caller's account, and any group that has no other member.
+      description: Fails with `last_admin` when a group's other members would have no admin.
+      responses:
+        '204':
+          description: The account is deleted and its sessions are revoked.
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/deletion-preview:
+    get:
+      operationId: previewAccountDeletion
+      summary: Describe what `deleteAccount` would do, or fail as it would.
+      responses:
+        '200':
+          description: What the deletion would do.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountDeletionPreview'
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/avatar:
+    put:
+      operationId: setAvatar
+      summary: Make an upload the caller's avatar, deleting the previous one.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [storageKey]
+              properties:
+                storageKey:
+                  $ref: '#/components/schemas/StorageKey'
+      responses:
+        '204':
+          description: The avatar is saved.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: removeAvatar
+      summary: Delete the caller's avatar.
+      responses:
+        '204':
+          description: The caller has no avatar.
+        default:
+          $ref: '#/components/responses/Failure'
   /groups/{groupId}/members/{userId}:
     parameters:
       - $ref: '#/components/parameters/GroupId'
@@ -1310,6 +1359,16 @@ components:
       pattern: '^(19|20|21)\d\d-\d\d-\d\dT\d\d:\d\d$'
       example: '2027-03-01T09:00'
       x-format-message: Choose a date and time between 1900 and 2199.
+    AccountDeletionPreview:
+      type: object
+      required: [cancelledBookingCount, deletedGroupNames]
+      properties:
+        cancelledBookingCount:
+          type: integer
+        deletedGroupNames:
+          type: array
+          items:
+            type: string
     MemberRemoval:
       type: object
       required: [cancelledBookingCount]
@@ -1419,6 +1478,8 @@ components:
         displayName:
           type: string
           description: Empty until the user has chosen one.
+        avatarUrl:
+          $ref: '#/components/schemas/AvatarUrl'
     BookingInput:
       description: >-
         `userId` is the owner: by default the caller for a new booking, and unchanged for an edit. Only an admin names another member.
@@ -1706,6 +1767,8 @@ components:
           $ref: '#/components/schemas/Id'
         displayName:
           type: string
+        avatarUrl:
+          $ref: '#/components/schemas/AvatarUrl'
         email:
           type: string
         roles:

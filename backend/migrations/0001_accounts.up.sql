@@ -1,6 +1,6 @@
 CREATE TABLE users (
     id           uuid PRIMARY KEY,
-    email        text NOT NULL UNIQUE,
+    email        text UNIQUE, -- NULL once the account is deleted.
     display_name text NOT NULL,
     created_at   timestamptz NOT NULL
 );

@@ -1,11 +1,19 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
-import type { User } from '@/services/api/generated';
+import { previewAccountDeletion, type User } from '@/services/api/generated';
 import {
+  deleteAccountMutation,
   getCurrentUserOptions,
+  removeAvatarMutation,
+  setAvatarMutation,
   updateCurrentUserMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { OperationId } from '@/services/query/invalidate';
+import { getStaleQueries } from '@/services/realtime/invalidations';
+import { endSession } from '@/stores/session';
+
+const PROFILE_QUERIES: OperationId[] = ['getCurrentUser', ...getStaleQueries('member.updated')];
 
 export const CurrentUserContext = createContext<User | null>(null);
 
@@ -21,8 +29,22 @@ export function useCurrentUserQuery() {
 }
 
 export function useUpdateCurrentUser() {
-  return useMutation({
-    ...updateCurrentUserMutation(),
-    meta: { invalidates: ['getCurrentUser', 'listMembers', 'listBookings', 'getBooking'] },
-  });
+  return useMutation({ ...updateCurrentUserMutation(), meta: { invalidates: PROFILE_QUERIES } });
+}
+
+export function useSetAvatar() {
+  return useMutation({ ...setAvatarMutation(), meta: { invalidates: PROFILE_QUERIES } });
+}
+
+export function useRemoveAvatar() {
+  return useMutation({ ...removeAvatarMutation(), meta: { invalidates: PROFILE_QUERIES } });
+}
+
+/** A mutation rather than a query, so that the confirmation never shows a cached preview. */
+export function usePreviewAccountDeletion() {
+  return useMutation({ mutationFn: async () => (await previewAccountDeletion()).data });
+}
+
+export function useDeleteAccount() {
+  return useMutation({ ...deleteAccountMutation(), onSuccess: endSession });
 }

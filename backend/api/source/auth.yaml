@@ -73,3 +73,4 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         email: { type: string }
         displayName: { type: string, description: Empty until the user has chosen one. }
+        avatarUrl: { $ref: '#/components/schemas/AvatarUrl' }

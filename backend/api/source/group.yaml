@@ -115,6 +115,7 @@ components:
       properties:
         userId: { $ref: '#/components/schemas/Id' }
         displayName: { type: string }
+        avatarUrl: { $ref: '#/components/schemas/AvatarUrl' }
         email: { type: string }
         roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
         propertyAdminOf: { type: array, items: { $ref: '#/components/schemas/Id' } }

@@ -70,6 +70,8 @@ func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB,
 		s.seedBookings()
 		s.seedLedger()
 		s.seedBookingRules()
+		s.seedAvatars()
+		s.seedAlbums()
 		if s.err != nil {
 			return s.err
 		}

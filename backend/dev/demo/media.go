@@ -15,6 +15,11 @@ import (
 	"kinstay/internal/api"
 )
 
+func (s *seeder) seedAvatars() {
+	s.sendJSON(amara, http.MethodPut, "/me/avatar", api.SetAvatarJSONBody{StorageKey: s.uploadPictures(amara, landscape.Sunset)[0]}, nil)
+	s.sendJSON(per, http.MethodPut, "/me/avatar", api.SetAvatarJSONBody{StorageKey: s.uploadPictures(per, landscape.Mountains)[0]}, nil)
+}
+
 // uploadPictures draws a new picture of each scene, uploads them as login and returns one storage
 // key for each.
 func (s *seeder) uploadPictures(login Login, scenes ...landscape.Scene) []uuid.UUID {

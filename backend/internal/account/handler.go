@@ -8,7 +8,7 @@ import (
 	"kinstay/internal/caller"
 )
 
-// Handler implements the profile and member removal operations of api.StrictServerInterface.
+// Handler implements the profile, account deletion and member removal operations of api.StrictServerInterface.
 type Handler struct {
 	service *Service
 }
@@ -32,6 +32,26 @@ func (h *Handler) UpdateCurrentUser(ctx context.Context, request api.UpdateCurre
 		return nil, err
 	}
 	return api.UpdateCurrentUser200JSONResponse(auth.ToAPIUser(user)), nil
+}
+
+func (h *Handler) SetAvatar(ctx context.Context, request api.SetAvatarRequestObject) (api.SetAvatarResponseObject, error) {
+	return api.SetAvatar204Response{}, h.service.SetAvatar(ctx, caller.GetUserID(ctx), request.Body.StorageKey)
+}
+
+func (h *Handler) RemoveAvatar(ctx context.Context, _ api.RemoveAvatarRequestObject) (api.RemoveAvatarResponseObject, error) {
+	return api.RemoveAvatar204Response{}, h.service.RemoveAvatar(ctx, caller.GetUserID(ctx))
+}
+
+func (h *Handler) PreviewAccountDeletion(ctx context.Context, _ api.PreviewAccountDeletionRequestObject) (api.PreviewAccountDeletionResponseObject, error) {
+	preview, err := h.service.PreviewDeletion(ctx, caller.GetUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return api.PreviewAccountDeletion200JSONResponse(preview), nil
+}
+
+func (h *Handler) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+	return api.DeleteAccount204Response{}, h.service.DeleteAccount(ctx, caller.GetUserID(ctx))
 }
 
 func (h *Handler) PreviewMemberRemoval(ctx context.Context, request api.PreviewMemberRemovalRequestObject) (api.PreviewMemberRemovalResponseObject, error) {

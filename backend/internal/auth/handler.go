@@ -9,6 +9,7 @@ import (
 	"kinstay/internal/api"
 	"kinstay/internal/apperror"
 	"kinstay/internal/caller"
+	"kinstay/internal/media"
 )
 
 // InviteAcceptor joins a user to the group of an invite token.
@@ -68,5 +69,5 @@ func (h *Handler) verifyCredential(ctx context.Context, body *api.VerifySignInJS
 
 // ToAPIUser converts user for a response to that same user.
 func ToAPIUser(user User) api.User {
-	return api.User{ID: user.ID, Email: user.Email, DisplayName: user.DisplayName}
+	return api.User{ID: user.ID, Email: user.Email, DisplayName: user.DisplayName, AvatarURL: media.BuildAvatarURL(user.AvatarKey)}
 }

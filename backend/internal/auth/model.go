@@ -12,6 +12,7 @@ type User struct {
 	ID          uuid.UUID
 	Email       string
 	DisplayName string
+	AvatarKey   *uuid.UUID
 	CreatedAt   time.Time
 }
 

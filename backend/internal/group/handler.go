@@ -7,6 +7,7 @@ import (
 
 	"kinstay/internal/api"
 	"kinstay/internal/caller"
+	"kinstay/internal/media"
 )
 
 // Handler implements the group and member operations of api.StrictServerInterface.
@@ -75,6 +76,7 @@ func toAPIMember(member Membership) api.Member {
 	return api.Member{
 		UserID:          member.UserID,
 		DisplayName:     member.User.DisplayName,
+		AvatarURL:       media.BuildAvatarURL(member.User.AvatarKey),
 		Email:           member.User.Email,
 		Roles:           toAPIRoles(member.Roles),
 		PropertyAdminOf: member.PropertyAdminOf,

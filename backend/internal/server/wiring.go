@@ -73,7 +73,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	bookings := booking.NewService(db, clock, cost.Pricer{}, bookingrule.Checker{}, bookingNotifications)
 	albums := album.NewService(db)
 	accounts := account.NewService(db, clock, groups, bookings)
-	uploads := media.NewService(db, clock, mediaFiles, albums)
+	uploads := media.NewService(db, clock, mediaFiles, albums, accounts)
 	mediaHandler := media.NewHandler(uploads)
 	turnNotifications := turnnotification.NewService(db, clock)
 	notifications := notification.NewService(db, clock, notification.Options{

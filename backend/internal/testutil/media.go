@@ -65,3 +65,11 @@ func (s *Server) CountStoredUploads() int {
 	require.NoError(s.t, err)
 	return len(directories)
 }
+
+// SetAvatar uploads a small photo as the client's avatar and returns its storage key.
+func (c *Client) SetAvatar() uuid.UUID {
+	c.server.t.Helper()
+	storageKey := c.UploadPhoto()
+	c.Put("/me/avatar", JSON{"storageKey": storageKey}).RequireStatus(http.StatusNoContent)
+	return storageKey
+}

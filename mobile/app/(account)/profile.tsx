@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { PersonSummary } from '@/components/member/PersonSummary';
+import { AvatarEditor } from '@/components/profile/AvatarEditor';
+import { DeleteAccountButton } from '@/components/profile/DeleteAccountButton';
 import { DisplayNameSheet } from '@/components/profile/DisplayNameSheet';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconTile } from '@/components/ui/IconTile';
@@ -9,18 +10,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useSignOut } from '@/hooks/useAuth';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useTheme } from '@/theme';
 
 export default function ProfileScreen() {
   const { colors } = useTheme();
-  const user = useCurrentUser();
   const signOut = useSignOut();
   const [isEditingName, setIsEditingName] = useState(false);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <Screen header={<ScreenHeader title="Profile" />}>
-      <PersonSummary displayName={user.displayName} email={user.email} />
+      <AvatarEditor />
       <ListCard>
         <ListRow
           title="Change name"
@@ -35,6 +34,7 @@ export default function ProfileScreen() {
           onPress={() => setIsConfirmingSignOut(true)}
         />
       </ListCard>
+      <DeleteAccountButton />
       <DisplayNameSheet isOpen={isEditingName} onClose={() => setIsEditingName(false)} />
       <ConfirmDialog
         isOpen={isConfirmingSignOut}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { MemberAvatar } from '@/components/member/MemberAvatar';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { type BookingEntry, getOwnerLabel } from '@/utils/bookingEntries';
@@ -19,7 +19,7 @@ export function BookingCard({ booking, titleSuffix, details }: BookingCardProps)
   return (
     <ListCard edgeColor={booking.property.color}>
       <ListRow
-        leading={<Avatar name={booking.userDisplayName} />}
+        leading={<MemberAvatar userId={booking.userId} name={booking.userDisplayName} />}
         title={titleSuffix ? `${ownerLabel} · ${titleSuffix}` : ownerLabel}
         subtitle={[...details, booking.property.name].join(' · ')}
         onPress={() => router.push(`/bookings/${booking.id}`)}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BookingDatesSummary } from '@/components/booking/BookingDatesSummary';
-import { Avatar } from '@/components/ui/Avatar';
+import { MemberAvatar } from '@/components/member/MemberAvatar';
 import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,7 +30,7 @@ export function BookingSummaryCard({ booking, today }: BookingSummaryCardProps) 
       </View>
       <BookingDatesSummary dates={booking} today={today} />
       <ListRow
-        leading={<Avatar name={userDisplayName} />}
+        leading={<MemberAvatar userId={booking.userId} name={userDisplayName} />}
         title={booking.isOwn ? `${userDisplayName} (you)` : userDisplayName}
         subtitle={formatCount(booking.guests, 'guest')}
       />

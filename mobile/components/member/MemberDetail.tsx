@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Avatar } from '@/components/ui/Avatar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { showToast } from '@/components/ui/Toast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -13,7 +14,7 @@ import { LeaveGroupButton } from './LeaveGroupButton';
 import { MemberRemovalButton } from './MemberRemovalButton';
 import { MemberRoleList } from './MemberRoleList';
 import { MemberRolesSheet } from './MemberRolesSheet';
-import { PersonSummary } from './PersonSummary';
+import { PersonSummary, SUMMARY_AVATAR_SIZE } from './PersonSummary';
 
 /** Shows a member. An admin can change their roles and remove them. */
 export function MemberDetail({ member }: { member: Member }) {
@@ -32,7 +33,13 @@ export function MemberDetail({ member }: { member: Member }) {
 
   return (
     <>
-      <PersonSummary displayName={member.displayName} email={member.email} />
+      <PersonSummary
+        avatar={
+          <Avatar name={member.displayName} url={member.avatarUrl} size={SUMMARY_AVATAR_SIZE} />
+        }
+        displayName={member.displayName}
+        email={member.email}
+      />
       <SectionHeader title="Roles" action={canManage ? editAction : undefined} />
       <MemberRoleList member={member} />
       {isCurrentUser && <LeaveGroupButton />}

@@ -38,7 +38,7 @@ function MemberCard({ member }: { member: Member }) {
       <ListRow
         title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}
         subtitle={member.email}
-        leading={<Avatar name={member.displayName} size={40} />}
+        leading={<Avatar name={member.displayName} url={member.avatarUrl} size={40} />}
         onPress={() => router.push(`/members/${member.userId}`)}
       >
         {member.roles.length > 0 && (

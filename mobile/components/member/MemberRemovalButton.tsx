@@ -1,10 +1,6 @@
-import { useState } from 'react';
-
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmWithPreviewButton } from '@/components/ui/ConfirmWithPreviewButton';
 import { usePreviewMemberRemoval } from '@/hooks/useMembers';
-import { getErrorMessage } from '@/services/api/errors';
+import type { MemberRemoval } from '@/services/api/generated';
 import { formatCount } from '@/utils/formatCount';
 
 type MemberRemovalButtonProps = {
@@ -22,27 +18,23 @@ export function MemberRemovalButton({
   onConfirm,
 }: MemberRemovalButtonProps) {
   const preview = usePreviewMemberRemoval(userId);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const bookingCount = preview.data?.cancelledBookingCount ?? 0;
-  const bookingsText = bookingCount === 0 ? 'No stays' : formatCount(bookingCount, 'upcoming stay');
+
+  function getMessage({ cancelledBookingCount }: MemberRemoval) {
+    const bookingsText =
+      cancelledBookingCount === 0
+        ? 'No stays'
+        : formatCount(cancelledBookingCount, 'upcoming stay');
+    return `${bookingsText} will be cancelled. ${dialog.message}`;
+  }
 
   return (
-    <>
-      <Button
-        variant="danger"
-        label={label}
-        isLoading={preview.isPending}
-        onPress={() => preview.mutate(undefined, { onSuccess: () => setIsConfirming(true) })}
-      />
-      {preview.isError && <Banner tone="warning" title={getErrorMessage(preview.error)} />}
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={dialog.title}
-        message={`${bookingsText} will be cancelled. ${dialog.message}`}
-        confirmLabel={dialog.confirmLabel}
-        onConfirm={onConfirm}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmWithPreviewButton
+      label={label}
+      preview={preview}
+      title={dialog.title}
+      getMessage={getMessage}
+      confirmLabel={dialog.confirmLabel}
+      onConfirm={onConfirm}
+    />
   );
 }

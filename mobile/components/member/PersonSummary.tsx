@@ -1,16 +1,18 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme';
 
-type PersonSummaryProps = { displayName: string; email: string };
+export const SUMMARY_AVATAR_SIZE = 80;
+
+type PersonSummaryProps = { avatar: ReactNode; displayName: string; email: string };
 
 /** A large avatar above a person's name and email address. */
-export function PersonSummary({ displayName, email }: PersonSummaryProps) {
+export function PersonSummary({ avatar, displayName, email }: PersonSummaryProps) {
   return (
     <View style={styles.summary}>
-      <Avatar name={displayName} size={80} />
+      {avatar}
       <Text role="heading" variant="title" style={[styles.text, styles.name]}>
         {displayName}
       </Text>

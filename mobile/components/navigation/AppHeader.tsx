@@ -33,7 +33,7 @@ export function AppHeader() {
             onPress={() => router.push('/profile')}
             style={styles.avatar}
           >
-            <Avatar name={user.displayName} />
+            <Avatar name={user.displayName} url={user.avatarUrl} />
           </Touchable>
         </>
       }
