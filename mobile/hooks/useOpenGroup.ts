@@ -9,6 +9,8 @@ export function useOpenGroup() {
 
   return (groupId: string) => {
     selectGroup(groupId);
-    rootNavigation.dispatch(CommonActions.reset({ routes: [{ name: '(family)' }] }));
+    rootNavigation.dispatch((state) =>
+      CommonActions.reset({ ...state, index: 0, routes: [{ name: '(family)' }] }),
+    );
   };
 }

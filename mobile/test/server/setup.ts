@@ -34,4 +34,6 @@ afterEach(() => {
 beforeEach(() => {
   // This project's configuration fakes only `Date`.
   jest.useFakeTimers({ now: new Date(TEST_NOW) });
+  // Real responses and events arrive at any time, so React must not expect them inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
