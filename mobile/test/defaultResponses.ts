@@ -15,5 +15,6 @@ export function mockDefaultResponses(): void {
   mockApi('listGroups', { items: [buildGroup()] });
   mockApi('listMembers', { items: [buildMember()] });
   mockApi('listProperties', { items: [buildProperty()] });
+  mockApi('listRates', { items: [] });
   mockApi('listReceivedInvites', { items: [] });
 }

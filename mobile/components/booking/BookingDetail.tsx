@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { BookingSummaryCard } from '@/components/booking/BookingSummaryCard';
 import { CancelBookingButton } from '@/components/booking/CancelBookingButton';
 import { showInCalendar } from '@/components/booking/showInCalendar';
+import { BookingCostCard } from '@/components/cost/BookingCostCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -28,6 +29,7 @@ export function BookingDetail({ booking }: { booking: BookingEntry }) {
     >
       {booking.status === 'cancelled' && <Banner tone="warning" title="This stay was cancelled" />}
       <BookingSummaryCard booking={booking} today={today} />
+      {booking.estimate && <BookingCostCard estimate={booking.estimate} />}
       <Button
         variant="secondary"
         icon="calendar-outline"

@@ -6,11 +6,15 @@ import { OwnerField } from '@/components/booking/OwnerField';
 import { QuoteBanner } from '@/components/booking/QuoteBanner';
 import { RangeCalendar } from '@/components/booking/RangeCalendar';
 import { showInCalendar } from '@/components/booking/showInCalendar';
+import { EstimateSummary } from '@/components/cost/EstimateSummary';
+import { ExtraStepper } from '@/components/cost/ExtraStepper';
+import { useBookingPrices } from '@/components/cost/useBookingPrices';
 import { PropertyChips } from '@/components/property/PropertyChips';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListCard } from '@/components/ui/ListCard';
 import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { AVAILABILITY_FIELDS, useBookingQuote } from '@/hooks/useBookingQuote';
 import { useCurrentGroup } from '@/hooks/useGroups';
@@ -44,11 +48,13 @@ export function BookingForm({
   // The note is left out so that typing neither requests a quote nor renders the calendar.
   const values = useWatch({ control, compute: ({ note, ...quotedValues }) => quotedValues });
   const hasDates = values.checkOut !== '';
+  const { nightlyText, extraOptions, extras } = useBookingPrices(values, editedBooking);
   // A quote requested during a save would report an overlap with the saved booking itself.
   const quote = useBookingQuote(
-    { ...values, bookingId: editedBooking?.id },
+    { ...values, extras, bookingId: editedBooking?.id },
     { enabled: hasDates && !isSubmitting && !isSubmitSuccessful },
   );
+  const estimate = quote.data?.estimate;
   const saveViolation = AVAILABILITY_FIELDS.map((name) => errors[name]?.message).find(Boolean);
 
   // A different quote supersedes the reason for which the last save was refused.
@@ -59,7 +65,7 @@ export function BookingForm({
   }
 
   async function saveBooking(submittedValues: BookingFormValues) {
-    showInCalendar(await onSave(submittedValues));
+    showInCalendar(await onSave({ ...submittedValues, extras }));
     showToast(editedBooking ? 'Stay updated' : 'Stay booked');
   }
 
@@ -70,6 +76,13 @@ export function BookingForm({
       onSubmit={saveBooking}
       isSubmitDisabled={!hasDates}
       errorMessage={saveViolation}
+      summary={
+        estimate ? (
+          <EstimateSummary estimate={estimate} />
+        ) : (
+          nightlyText && <Text tone="muted">{nightlyText}</Text>
+        )
+      }
       fallbackHref="/calendar"
     >
       {banner}
@@ -94,6 +107,14 @@ export function BookingForm({
           value={values.guests}
           onChange={(guests) => changeValues({ guests })}
         />
+        {extraOptions.map((option) => (
+          <ExtraStepper
+            key={option.extraId}
+            option={option}
+            value={values.extras}
+            onChange={(quantities) => changeValues({ extras: quantities })}
+          />
+        ))}
       </ListCard>
       <FormTextField control={control} name="note" label="Note" multiline />
       {isAdmin(group) && <OwnerField control={control} editedBooking={editedBooking} />}

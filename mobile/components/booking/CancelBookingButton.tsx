@@ -6,12 +6,17 @@ import { showToast } from '@/components/ui/Toast';
 import { useCancelBooking } from '@/hooks/useBookings';
 import type { BookingEntry } from '@/utils/bookingEntries';
 import { formatDateRange } from '@/utils/formatDate';
+import { formatMoney } from '@/utils/money';
 import { navigateBack } from '@/utils/navigation';
 
 export function CancelBookingButton({ booking }: { booking: BookingEntry }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const cancelBooking = useCancelBooking();
   const dates = formatDateRange(booking.checkIn, booking.checkOut);
+  const { estimate } = booking;
+  const chargeText = estimate
+    ? ` The charge of ${formatMoney(estimate.amount, estimate.currency)} will be removed.`
+    : '';
 
   async function confirmCancellation() {
     await cancelBooking.mutateAsync({ path: { bookingId: booking.id } });
@@ -25,7 +30,7 @@ export function CancelBookingButton({ booking }: { booking: BookingEntry }) {
       <ConfirmDialog
         isOpen={isDialogOpen}
         title={booking.isOwn ? 'Cancel your stay?' : `Cancel ${booking.userDisplayName}’s stay?`}
-        message={`${dates} at ${booking.property.name} will be free for anyone in the family to book.`}
+        message={`${dates} at ${booking.property.name} will be free for anyone in the family to book.${chargeText}`}
         confirmLabel="Yes, cancel"
         cancelLabel="Keep stay"
         onConfirm={confirmCancellation}

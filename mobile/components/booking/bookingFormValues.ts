@@ -2,8 +2,11 @@ import { hashKey } from '@tanstack/react-query';
 
 import type { Booking, BookingInput } from '@/services/api/generated';
 
-/** `checkIn` and `checkOut` are empty strings until they are selected. */
-export type BookingFormValues = Required<BookingInput>;
+/**
+ * `checkIn` and `checkOut` are empty strings until they are selected. `extras` is absent until a
+ * quantity is changed.
+ */
+export type BookingFormValues = BookingInput & Required<Omit<BookingInput, 'extras'>>;
 
 export function createFormValues(
   initialValues: Pick<BookingFormValues, 'propertyId' | 'userId' | 'checkIn'>,
