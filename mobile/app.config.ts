@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     versionCode: 1,
+    // Without the operator's google-services.json, Android issues no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would keep the offline cache after the user has left a group.
     allowBackup: false,
     adaptiveIcon: {
@@ -46,7 +48,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     [
       'expo-calendar',
       {

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';
 
+import { fakeCalendarModule } from './fakes/calendar';
 import { fakeNetInfo } from './fakes/netInfo';
+import { fakeNotifications } from './fakes/notifications';
 import { resetStores } from './fakes/zustand';
 
 // The native modules that most screens reach. A feature's own device API is mocked in its tests.
@@ -13,8 +15,18 @@ jest.mock(
   '@react-native-community/netinfo',
   () => jest.requireActual('./fakes/netInfo').fakeNetInfo,
 );
+// The preset imitates Expo Go, and these tests are of the installed app.
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: jest.fn(() => false),
+}));
+jest.mock('expo-calendar', () => jest.requireActual('./fakes/calendar').fakeCalendarModule);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('./fakes/notifications').fakeNotifications,
+);
 jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -39,6 +51,8 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 afterEach(async () => {
   cleanup();
   resetStores();
+  fakeCalendarModule.reset();
+  fakeNotifications.reset();
   fakeNetInfo.setConnected(true);
   await AsyncStorage.clear();
 });

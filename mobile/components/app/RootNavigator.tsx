@@ -3,10 +3,10 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
-import { clearImageCache } from '@/services/media/imageCache';
 import { useIsSignedIn } from '@/stores/session';
 
 import { SessionEffects } from './SessionEffects';
+import { SignedOutEffects } from './SignedOutEffects';
 
 /** Offers the routes that the session allows. Any other route opens the first allowed one. */
 export function RootNavigator() {
@@ -16,10 +16,6 @@ export function RootNavigator() {
   useEffect(() => {
     if (!isRestoring) SplashScreen.hide();
   }, [isRestoring]);
-
-  useEffect(() => {
-    if (!isSignedIn) void clearImageCache();
-  }, [isSignedIn]);
 
   if (isRestoring) return null;
 
@@ -34,7 +30,7 @@ export function RootNavigator() {
           <Stack.Screen name="(auth)/sign-in" />
         </Stack.Protected>
       </Stack>
-      {isSignedIn && <SessionEffects />}
+      {isSignedIn ? <SessionEffects /> : <SignedOutEffects />}
     </>
   );
 }

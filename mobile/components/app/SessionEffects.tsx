@@ -1,9 +1,14 @@
+import { useDeviceCalendarSync } from '@/hooks/useDeviceCalendar';
 import { useFormerGroupCleanup } from '@/hooks/useFormerGroupCleanup';
+import { useDeviceRegistration, usePushNavigation } from '@/hooks/usePush';
 import { useRealtime } from '@/hooks/useRealtime';
 
 /** Runs the background work of a signed-in session, whichever screen is open. */
 export function SessionEffects() {
   useRealtime();
   useFormerGroupCleanup();
+  useDeviceRegistration();
+  usePushNavigation();
+  useDeviceCalendarSync();
   return null;
 }

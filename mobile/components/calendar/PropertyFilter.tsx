@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { PropertyChips } from '@/components/property/PropertyChips';
 import type { Property } from '@/services/api/generated';
 import { setPropertyVisible } from '@/stores/propertyFilter';
@@ -12,6 +14,7 @@ export function PropertyFilter({ properties, visibleProperties }: PropertyFilter
       properties={properties}
       selection={visibleIds}
       onPress={(propertyId) => setPropertyVisible(propertyId, !visibleIds.includes(propertyId))}
+      action={{ label: 'Subscribe', onPress: () => router.push('/subscribe') }}
     />
   );
 }

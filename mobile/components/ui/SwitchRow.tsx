@@ -1,13 +1,16 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import { ListRow } from './ListRow';
+import { Switch } from './Switch';
 import { Touchable } from './Touchable';
 
 type SwitchRowProps = {
   title: string;
   subtitle?: string;
+  leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
@@ -18,14 +21,12 @@ type SwitchRowProps = {
 export function SwitchRow({
   title,
   subtitle,
+  leading,
   value,
   onChange,
   disabled,
   accessibilityLabel = title,
 }: SwitchRowProps) {
-  const { colors } = useTheme();
-  // react-native-web reads activeThumbColor, which defaults to teal, while the switch is on.
-  const thumbColors = { thumbColor: colors.switchThumb, activeThumbColor: colors.switchThumb };
   return (
     <View style={styles.row}>
       {/* Enlarges the touch target. Screen readers and keyboards operate the switch itself. */}
@@ -37,17 +38,9 @@ export function SwitchRow({
         onPress={() => onChange(!value)}
         style={styles.text}
       >
-        <ListRow title={title} subtitle={subtitle} />
+        <ListRow title={title} subtitle={subtitle} leading={leading} />
       </Touchable>
-      <Switch
-        accessible
-        accessibilityLabel={accessibilityLabel}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        trackColor={{ false: colors.inputBorder, true: colors.primary }}
-        {...thumbColors}
-      />
+      <Switch label={accessibilityLabel} value={value} onChange={onChange} disabled={disabled} />
     </View>
   );
 }

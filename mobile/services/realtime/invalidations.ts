@@ -12,6 +12,7 @@ export const LEDGER_QUERIES: OperationId[] = [
 export const BOOKING_QUERIES: OperationId[] = [
   'listBookings',
   'getBooking',
+  'listCalendarEvents',
   'getBookingRule',
   'quoteBooking',
   ...LEDGER_QUERIES,
@@ -31,7 +32,13 @@ const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
   'group.updated': ['listGroups'],
   'ledger.updated': [...LEDGER_QUERIES, 'getPaymentInfo'],
   'member.updated': [...BOOKING_QUERIES, 'listGroups', 'listMembers', 'listInvites'],
-  'property.updated': [...RULE_QUERIES, 'listProperties', 'listRates'],
+  'property.updated': [
+    ...RULE_QUERIES,
+    'listProperties',
+    'listRates',
+    'listCalendarEvents',
+    'getNotificationSettings',
+  ],
   'rate.updated': ['listRates', 'quoteBooking'],
   'turn.open': RULE_QUERIES,
 };

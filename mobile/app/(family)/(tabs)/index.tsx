@@ -2,6 +2,7 @@ import { TurnOpenBanners } from '@/components/bookingRule/TurnOpenBanners';
 import { Column, Columns } from '@/components/home/Columns';
 import { SetupPrompt } from '@/components/home/SetupPrompt';
 import { UpcomingBookings } from '@/components/home/UpcomingBookings';
+import { PushPrompt } from '@/components/notification/PushPrompt';
 import { Screen } from '@/components/ui/Screen';
 import { useRefetchActiveQueries } from '@/hooks/useRefetchActiveQueries';
 
@@ -14,6 +15,7 @@ export default function HomeScreen() {
         <Column>
           <TurnOpenBanners />
           <SetupPrompt />
+          <PushPrompt />
         </Column>
         <Column>
           <UpcomingBookings />

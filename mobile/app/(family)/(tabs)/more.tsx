@@ -49,6 +49,20 @@ export default function MoreScreen() {
           onPress={() => router.push('/profile')}
         />
         <TileCard
+          icon="notifications"
+          color={colors.accentOrange}
+          title="Notifications"
+          subtitle="Email and push"
+          onPress={() => router.push('/notifications')}
+        />
+        <TileCard
+          icon="calendar"
+          color={colors.accentBlue}
+          title="Subscribe"
+          subtitle="Stays in your calendar"
+          onPress={() => router.push('/subscribe')}
+        />
+        <TileCard
           icon="settings"
           color={colors.accentPurple}
           title="Settings"

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { deleteAllDeviceCalendars } from '@/services/deviceCalendar';
+import { clearImageCache } from '@/services/media/imageCache';
+import { unregisterPush } from '@/services/push';
+
+/** Removes what an ended session left outside the app. A step that fails runs again at launch. */
+export function SignedOutEffects() {
+  const isOnline = useIsOnline();
+
+  // Revoking a push token needs a connection, so this repeats when one returns.
+  useEffect(() => {
+    Promise.all([clearImageCache(), deleteAllDeviceCalendars(), unregisterPush()]).catch(
+      console.warn,
+    );
+  }, [isOnline]);
+
+  return null;
+}
