@@ -21,6 +21,7 @@ async function findSwitch(name: string, expectedValue: boolean) {
 beforeEach(() => {
   fakeNotifications.status = 'granted';
   mockApi('getNotificationSettings', buildNotificationSettings());
+  mockApi('registerDevice', undefined);
 });
 
 test('More leads to the stored preferences', async () => {

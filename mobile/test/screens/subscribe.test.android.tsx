@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { endSession } from '@/stores/session';
 import { reopenApp } from '@/test/appState';
 import { buildGroup } from '@/test/builders/group';
+import { advanceTime } from '@/test/clock';
 import { fakeCalendarModule } from '@/test/fakes/calendar';
 import { pressButton } from '@/test/interactions';
 import { mockApi } from '@/test/mockApi';
@@ -62,6 +63,7 @@ test('a booking changed while the app was closed is replaced on return', async (
   const calendar = await addCalendar();
 
   mockCalendarFeed([buildCalendarEvent({ endDate: '2027-07-06' })]);
+  await advanceTime(60_000);
   await reopenApp();
 
   const expected = [{ endDate: '2027-07-06T00:00:00.000Z' }];
