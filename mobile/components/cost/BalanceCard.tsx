@@ -15,7 +15,7 @@ export function BalanceCard({ balances, debtLabel, creditLabel }: BalanceCardPro
   return (
     <ListCard>
       {balances.map(({ currency, amount, charged, paid }) => (
-        <View key={currency} accessible style={styles.balance}>
+        <View key={currency} accessible role="summary" style={styles.balance}>
           <Text variant="overline" tone="muted">
             {labelsBySign[getAmountSign(amount)]}
           </Text>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { MemberAvatar } from '@/components/member/MemberAvatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { MemberBalances } from '@/services/api/generated';
@@ -10,7 +10,7 @@ import { describeBalances } from './describeBalances';
 export function MemberBalanceRow({ member }: { member: MemberBalances }) {
   return (
     <ListRow
-      leading={<Avatar name={member.displayName} size={40} />}
+      leading={<MemberAvatar userId={member.userId} name={member.displayName} size={40} />}
       title={member.displayName}
       subtitle={describeBalances(member.balances)}
       onPress={() => router.push(`/costs/${member.userId}`)}

@@ -6,7 +6,7 @@ import { TileCard } from '@/components/ui/TileCard';
 import { TileGrid } from '@/components/ui/TileGrid';
 import { useCurrentGroup } from '@/hooks/useGroups';
 import { useTheme } from '@/theme';
-import { isAdmin } from '@/utils/roles';
+import { canManageCosts, isAdmin } from '@/utils/roles';
 
 export default function MoreScreen() {
   const { colors } = useTheme();
@@ -15,6 +15,13 @@ export default function MoreScreen() {
     <Screen>
       <SectionHeader title="Your family" />
       <TileGrid>
+        <TileCard
+          icon="wallet"
+          color={colors.accentGreen}
+          title="Costs"
+          subtitle={canManageCosts(group) ? 'Ledger and rates' : 'What you owe'}
+          onPress={() => router.push('/costs')}
+        />
         <TileCard
           icon="people"
           color={colors.accentBlue}
