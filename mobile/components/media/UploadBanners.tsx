@@ -29,7 +29,11 @@ export function UploadBanners({ uploads }: { uploads: PhotoUploads }) {
           tone="danger"
           title={`${formatCount(failedUploads.length, 'photo')} didn’t upload`}
           message={failedUploads[0].errorMessage}
-          action={{ label: 'Retry', onPress: () => failedUploads.forEach(uploads.retryUpload) }}
+          action={{
+            label: 'Retry',
+            accessibilityLabel: 'Retry failed uploads',
+            onPress: () => failedUploads.forEach(uploads.retryUpload),
+          }}
         />
       )}
     </>

@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+
+import { addPhoto, createGroupWithAlbum } from '@/test/server/albums';
+
+import { expect, test as base } from './support/fixtures';
+import { getVisibleText, pressButton } from './support/interactions';
+import { createPng, getLoadedImages } from './support/photos';
+
+const TOUCH_Y = 400;
+const TOUCH_STEP_COUNT = 10;
+
+/** `viewer` shows the first photo of an album of two. */
+const test = base.extend<{ viewer: Page }>({
+  viewer: async ({ openApp }, provide) => {
+    const { admin, album } = await createGroupWithAlbum();
+    await addPhoto(album, admin, createPng('dock.png').buffer);
+    const photo = await addPhoto(album, admin, createPng('sauna.png').buffer);
+    const page = await openApp(`/photos/${photo.id}`, { session: admin });
+    await expect(getFirstImage(page)).toBeVisible();
+    await provide(page);
+  },
+});
+
+function getFirstImage(page: Page) {
+  return getLoadedImages(page.getByRole('img', { name: /^Photo \d$/ })).first();
+}
+
+/** Moves each finger horizontally, all at once. */
+async function dragFingers(page: Page, ...fingers: { startX: number; endX: number }[]) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= TOUCH_STEP_COUNT; step++) {
+    const touchPoints = fingers.map(({ startX, endX }, id) => ({
+      id,
+      x: startX + ((endX - startX) * step) / TOUCH_STEP_COUNT,
+      y: TOUCH_Y,
+    }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a swipe shows the next photo', async ({ viewer }) => {
+  await dragFingers(viewer, { startX: 350, endX: 30 });
+
+  await expect(getVisibleText(viewer, '2 of 2')).toBeVisible();
+});
+
+test('a pinch zooms the photo', async ({ viewer }) => {
+  const getWidth = async () => (await getFirstImage(viewer).boundingBox())?.width ?? 0;
+  const initialWidth = await getWidth();
+
+  await dragFingers(viewer, { startX: 160, endX: 40 }, { startX: 230, endX: 350 });
+
+  await expect.poll(getWidth).toBeGreaterThan(1.5 * initialWidth);
+});
+
+test('the arrow key shows the next photo', async ({ viewer }) => {
+  await viewer.keyboard.press('ArrowRight');
+
+  await expect(getVisibleText(viewer, '2 of 2')).toBeVisible();
+  await expect(getFirstImage(viewer)).not.toBeInViewport();
+});
+
+test('Share downloads the photo in a browser', async ({ viewer }) => {
+  const [download] = await Promise.all([
+    viewer.waitForEvent('download'),
+    pressButton(viewer, 'Share photo'),
+  ]);
+
+  expect(download.suggestedFilename()).toMatch(/^kinstay-\w+\.jpg$/);
+});
