@@ -11,6 +11,7 @@ import (
 	"syscall"
 
 	"kinstay/dev/demo"
+	"kinstay/dev/demo/landscape"
 	"kinstay/dev/fakes"
 	"kinstay/internal/database"
 	"kinstay/internal/server"
@@ -43,7 +44,7 @@ func runDevServer() error {
 		return err
 	}
 	defer database.Close(db)
-	if err := demo.SeedEmptyDatabase(ctx, settings, db, clock.Now()); err != nil {
+	if err := demo.SeedEmptyDatabase(ctx, settings, db, clock.Now(), landscape.DrawPicture); err != nil {
 		return fmt.Errorf("seed demo data: %w", err)
 	}
 

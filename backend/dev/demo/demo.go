@@ -32,6 +32,8 @@ type seeder struct {
 	now      time.Time
 	today    civil.Date
 	sessions map[Login]api.SignInResult
+
+	drawPicture PictureSource
 	// pictureCount seeds the next generated picture.
 	pictureCount int
 
@@ -43,7 +45,7 @@ type seeder struct {
 }
 
 // SeedEmptyDatabase writes demo data around now in one transaction, unless db already has a user.
-func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB, now time.Time) error {
+func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB, now time.Time, drawPicture PictureSource) error {
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		userCount, err := gorm.G[auth.User](tx).Count(ctx, "*")
 		if err != nil || userCount > 0 {
@@ -57,13 +59,14 @@ func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB,
 		}
 
 		s := &seeder{
-			handler:  app.Handler,
-			services: services,
-			clock:    clock,
-			now:      now,
-			today:    civil.DateOf(now),
-			sessions: map[Login]api.SignInResult{},
-			extraIDs: map[uuid.UUID][]uuid.UUID{},
+			handler:     app.Handler,
+			services:    services,
+			drawPicture: drawPicture,
+			clock:       clock,
+			now:         now,
+			today:       civil.DateOf(now),
+			sessions:    map[Login]api.SignInResult{},
+			extraIDs:    map[uuid.UUID][]uuid.UUID{},
 		}
 		s.seedGroup()
 		s.seedRates()

@@ -1,18 +1,25 @@
 package demo_test
 
 import (
+	"image"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"kinstay/dev/demo"
+	"kinstay/dev/demo/landscape"
 	"kinstay/internal/testutil"
 )
 
+// drawOnePixel replaces the real pictures, which are slow to encode under the race detector.
+func drawOnePixel(landscape.Scene, int) image.Image {
+	return image.NewGray(image.Rect(0, 0, 1, 1))
+}
+
 func seedServer(t *testing.T, instance *testutil.Server) {
 	t.Helper()
-	require.NoError(t, demo.SeedEmptyDatabase(t.Context(), instance.Config, instance.DB, instance.Clock.Now()))
+	require.NoError(t, demo.SeedEmptyDatabase(t.Context(), instance.Config, instance.DB, instance.Clock.Now(), drawOnePixel))
 }
 
 func TestDemoDataIsValidOnAnyDate(t *testing.T) {

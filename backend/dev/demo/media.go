@@ -2,6 +2,7 @@ package demo
 
 import (
 	"bytes"
+	"image"
 	"image/jpeg"
 	"mime/multipart"
 	"net/http"
@@ -14,6 +15,9 @@ import (
 	"kinstay/dev/demo/landscape"
 	"kinstay/internal/api"
 )
+
+// PictureSource draws the picture for one demo photo.
+type PictureSource func(scene landscape.Scene, seed int) image.Image
 
 func (s *seeder) seedAvatars() {
 	s.sendJSON(amara, http.MethodPut, "/me/avatar", api.SetAvatarJSONBody{StorageKey: s.uploadPictures(amara, landscape.Sunset)[0]}, nil)
@@ -29,7 +33,7 @@ func (s *seeder) uploadPictures(login Login, scenes ...landscape.Scene) []uuid.U
 	}
 	files := parallel.Map(scenes, func(scene landscape.Scene, index int) []byte {
 		var file bytes.Buffer
-		lo.Must0(jpeg.Encode(&file, landscape.DrawPicture(scene, s.pictureCount+index), &jpeg.Options{Quality: 92}))
+		lo.Must0(jpeg.Encode(&file, s.drawPicture(scene, s.pictureCount+index), &jpeg.Options{Quality: 92}))
 		return file.Bytes()
 	})
 	s.pictureCount += len(scenes)
