@@ -1,8 +1,15 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+// A press takes fake time, in which a list's timer can update state.
+const user = userEvent.setup({
+  advanceTimers: (delayMs) => {
+    act(() => jest.advanceTimersByTime(delayMs));
+  },
+});
+
 /** Waits for the button with the accessible name `name`, and presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await user.press(await screen.findByRole('button', { name }));
 }
 
 /** Waits for the field labelled `label`, and replaces its text. */
@@ -16,7 +23,7 @@ export async function pressControl(
   role: 'tab' | 'radio' | 'checkbox',
   name: string | RegExp,
 ): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await user.press(await screen.findByRole(role, { name }));
 }
 
 /** Waits for the switch with the accessible name `name`, and sets it to `value`. */
