@@ -332,6 +332,83 @@ paths:
           description: The session is revoked.
         default:
           $ref: '#/components/responses/Failure'
+  /groups/{groupId}/posts:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listPosts
+      summary: List the posts of a group, or of its community, newest first.
+      parameters:
+        - name: audience
+          in: query
+          description: '`family` when absent.'
+          schema: {$ref: '#/components/schemas/Audience'}
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        '200':
+          description: One page of posts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createPost
+      summary: Write a post. Repeating the request with the same `id` returns the first result.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostCreation'
+      responses:
+        '201':
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+        default:
+          $ref: '#/components/responses/Failure'
+  /posts/{postId}:
+    parameters:
+      - {name: postId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    get:
+      operationId: getPost
+      summary: Read a post.
+      responses:
+        '200':
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+        default:
+          $ref: '#/components/responses/Failure'
+    put:
+      operationId: updatePost
+      summary: Replace a post's text and photos (its author).
+      description: The audience is fixed, because the comments were written for it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostInput'
+      responses:
+        '204':
+          description: The post is saved.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deletePost
+      summary: Delete a post with its photos and comments (its author).
+      responses:
+        '204':
+          description: The post is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
   /groups/{groupId}/bookings:
     parameters:
       - $ref: '#/components/parameters/GroupId'
@@ -589,6 +666,177 @@ paths:
             text/calendar; charset=utf-8:
               schema:
                 type: string
+        default:
+          $ref: '#/components/responses/Failure'
+  /content/{targetType}/{targetId}/comments:
+    parameters:
+      - $ref: '#/components/parameters/TargetType'
+      - $ref: '#/components/parameters/TargetId'
+    get:
+      operationId: listComments
+      summary: List the comments and replies on a post or photo, oldest first.
+      parameters:
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        '200':
+          description: One page of comments.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createComment
+      summary: Comment on a post or photo. Repeating the same `id` returns the first result.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentCreation'
+      responses:
+        '201':
+          description: The comment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+        default:
+          $ref: '#/components/responses/Failure'
+  /comments/{commentId}:
+    parameters:
+      - {name: commentId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    put:
+      operationId: updateComment
+      summary: Replace a comment's text (its author).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentInput'
+      responses:
+        '204':
+          description: The comment is saved.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteComment
+      summary: Delete a comment and keep its replies (its author).
+      responses:
+        '204':
+          description: The comment is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/community:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: getCommunity
+      summary: Read the community that a group is in.
+      responses:
+        '200':
+          description: '`community` is absent when the group is in none.'
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  community:
+                    $ref: '#/components/schemas/Community'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createCommunity
+      summary: Start a community with this group as its first member (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommunityInput'
+      responses:
+        '204':
+          description: The group is in the new community.
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateCommunity
+      summary: Rename the group's community (admin).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommunityInput'
+      responses:
+        '204':
+          description: The community is renamed.
+        default:
+          $ref: '#/components/responses/Failure'
+    put:
+      operationId: joinCommunity
+      summary: Join the community of an invite (admin). A group is in at most one.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [token]
+              properties:
+                token:
+                  $ref: '#/components/schemas/Token'
+      responses:
+        '204':
+          description: The group is in the community.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: leaveCommunity
+      summary: Leave the community (admin). The group's community posts become family posts.
+      responses:
+        '204':
+          description: The group is in no community.
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/community/invite:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    put:
+      operationId: createCommunityInvite
+      summary: Create a link that lets other groups join for 7 days, replacing the last one (admin).
+      responses:
+        '200':
+          description: The invite.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommunityInvite'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: revokeCommunityInvite
+      summary: Revoke the group's link to its community (admin).
+      responses:
+        '204':
+          description: The link no longer works.
+        default:
+          $ref: '#/components/responses/Failure'
+  /community-invites/{token}:
+    parameters:
+      - $ref: '#/components/parameters/InviteToken'
+    get:
+      operationId: previewCommunityInvite
+      summary: Describe a community invite without using it. Fails with `invite_expired`.
+      responses:
+        '200':
+          description: The invite.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommunityInvitePreview'
         default:
           $ref: '#/components/responses/Failure'
   /groups:
@@ -1005,6 +1253,104 @@ paths:
                 format: binary
         default:
           $ref: '#/components/responses/Failure'
+  /content/{targetType}/{targetId}/reports:
+    parameters:
+      - $ref: '#/components/parameters/TargetType'
+      - $ref: '#/components/parameters/TargetId'
+    post:
+      operationId: createReport
+      summary: Report someone else's content to the admins of its author's group.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportInput'
+      responses:
+        '204':
+          description: The content is reported and hidden from the caller.
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/reports:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listReports
+      summary: List a group's open reports, oldest first (admin).
+      responses:
+        '200':
+          description: The reports.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Report'
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/{reportId}:
+    parameters:
+      - {name: reportId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    patch:
+      operationId: resolveReport
+      summary: Close every open report on the same content (admin). `removed` hides it for everyone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [status]
+              properties:
+                status:
+                  $ref: '#/components/schemas/ReportResolution'
+      responses:
+        '204':
+          description: The reports are closed.
+        default:
+          $ref: '#/components/responses/Failure'
+  /blocks:
+    get:
+      operationId: listBlockedUsers
+      summary: List the people whom the caller has blocked, by name.
+      responses:
+        '200':
+          description: The blocked people.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/BlockedUser'
+        default:
+          $ref: '#/components/responses/Failure'
+  /blocks/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/UserId'
+    put:
+      operationId: blockUser
+      summary: Block a member of one of the caller's groups, or an author whom the caller can see.
+      responses:
+        '204':
+          description: The person is blocked.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: unblockUser
+      summary: Unblock a person.
+      responses:
+        '204':
+          description: The person is not blocked.
+        default:
+          $ref: '#/components/responses/Failure'
   /me/notification-preferences:
     get:
       operationId: getNotificationSettings
@@ -1281,6 +1627,27 @@ paths:
           description: The extra is deleted.
         default:
           $ref: '#/components/responses/Failure'
+  /content/{targetType}/{targetId}/reactions/{emoji}:
+    parameters:
+      - $ref: '#/components/parameters/TargetType'
+      - $ref: '#/components/parameters/TargetId'
+      - {name: emoji, in: path, required: true, schema: {$ref: '#/components/schemas/Emoji'}}
+    put:
+      operationId: addReaction
+      summary: React to a post, photo or comment. Repeating it changes nothing.
+      responses:
+        '204':
+          description: The reaction is stored.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: removeReaction
+      summary: Remove the caller's reaction. Repeating it changes nothing.
+      responses:
+        '204':
+          description: The reaction is removed.
+        default:
+          $ref: '#/components/responses/Failure'
   /ws:
     get:
       operationId: openEventStream
@@ -1480,6 +1847,67 @@ components:
           description: Empty until the user has chosen one.
         avatarUrl:
           $ref: '#/components/schemas/AvatarUrl'
+    Audience:
+      type: string
+      enum: [family, community]
+    PostInput:
+      description: A post needs text or a photo.
+      type: object
+      required: [body]
+      properties:
+        body:
+          type: string
+          maxLength: 5000
+        photoKeys:
+          type: array
+          maxItems: 4
+          items:
+            $ref: '#/components/schemas/StorageKey'
+    PostCreation:
+      allOf:
+        - $ref: '#/components/schemas/PostInput'
+        - type: object
+          required: [id, audience]
+          properties:
+            id: {$ref: '#/components/schemas/Id'}
+            audience: {$ref: '#/components/schemas/Audience'}
+    Post:
+      type: object
+      required: [id, audience, author, body, photoKeys, reactions, commentCount, edited, createdAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        audience:
+          $ref: '#/components/schemas/Audience'
+        author:
+          $ref: '#/components/schemas/Author'
+        body:
+          type: string
+        photoKeys:
+          type: array
+          items:
+            $ref: '#/components/schemas/StorageKey'
+        reactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReactionCount'
+        commentCount:
+          type: integer
+        edited:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    PostPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+        nextCursor:
+          type: string
     BookingInput:
       description: >-
         `userId` is the owner: by default the caller for a new booking, and unchanged for an edit. Only an admin names another member.
@@ -1718,6 +2146,117 @@ components:
           $ref: '#/components/schemas/Date'
         endDate:
           $ref: '#/components/schemas/Date'
+    CommentInput:
+      type: object
+      required: [body]
+      properties:
+        body:
+          type: string
+          maxLength: 2000
+          pattern: '[^\p{Z}\p{C}]'
+          x-format-message: Write a comment first.
+    CommentCreation:
+      description: A reply to a reply joins the thread of `parentId`.
+      allOf:
+        - $ref: '#/components/schemas/CommentInput'
+        - type: object
+          required: [id]
+          properties:
+            id: {$ref: '#/components/schemas/Id'}
+            parentId: {$ref: '#/components/schemas/Id'}
+    Comment:
+      description: A reply's `parentId` is its thread's first comment, which may no longer be listed.
+      type: object
+      required: [id, author, body, reactions, edited, createdAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        parentId:
+          $ref: '#/components/schemas/Id'
+        author:
+          $ref: '#/components/schemas/Author'
+        body:
+          type: string
+        reactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReactionCount'
+        edited:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    CommentPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        nextCursor:
+          type: string
+    CommunityInput:
+      type: object
+      required: [name]
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+    Community:
+      description: '`invite` is the group’s unexpired link, and only its admins receive it.'
+      type: object
+      required: [id, name, otherGroupNames]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        otherGroupNames:
+          type: array
+          items:
+            type: string
+        invite:
+          $ref: '#/components/schemas/CommunityInvite'
+    CommunityInvite:
+      type: object
+      required: [token, url, expiresAt]
+      properties:
+        token:
+          type: string
+        url:
+          type: string
+          description: 'The app address followed by `/community/{token}`.'
+        expiresAt:
+          type: string
+          format: date-time
+    CommunityInvitePreview:
+      type: object
+      required: [communityId, communityName, inviterGroupName]
+      properties:
+        communityId:
+          $ref: '#/components/schemas/Id'
+        communityName:
+          type: string
+        inviterGroupName:
+          type: string
+    ContentType:
+      description: >-
+        Content is visible to its audience, a group or a community. It is left out of every response and event once an admin has removed it, and for a user who reported it or blocked its author.
+      type: string
+      enum: [post, photo, comment]
+    Author:
+      description: All that a linked group learns about a person.
+      type: object
+      required: [id, displayName, groupName]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        displayName:
+          type: string
+        avatarUrl:
+          $ref: '#/components/schemas/AvatarUrl'
+        groupName:
+          type: string
     Role:
       type: string
       enum: [admin, propertyAdmin, financialAdmin]
@@ -1969,6 +2508,51 @@ components:
           type: integer
         height:
           type: integer
+    ReportInput:
+      type: object
+      required: [reason]
+      properties:
+        reason:
+          type: string
+          maxLength: 500
+          pattern: '[^\p{Z}\p{C}]'
+          x-format-message: Say what’s wrong, so that an admin can decide.
+    ReportResolution:
+      type: string
+      enum: [kept, removed]
+    Report:
+      description: '`author`, `body` and `photoKeys` are those of the reported content.'
+      type: object
+      required: [id, targetType, author, body, photoKeys, reason, createdAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        targetType:
+          $ref: '#/components/schemas/ContentType'
+        author:
+          $ref: '#/components/schemas/Author'
+        body:
+          type: string
+        photoKeys:
+          type: array
+          items:
+            $ref: '#/components/schemas/StorageKey'
+        reason:
+          type: string
+        reporterName:
+          type: string
+          description: Absent for a reporter from another group.
+        createdAt:
+          type: string
+          format: date-time
+    BlockedUser:
+      type: object
+      required: [id, displayName]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        displayName:
+          type: string
     NotificationEvent:
       type: string
       enum: [newBooking, turnOpen, dayBefore, boardPost, comment]
@@ -2183,6 +2767,22 @@ components:
           type: integer
         amount:
           $ref: '#/components/schemas/Amount'
+    Emoji:
+      type: string
+      enum: ["\U0001F44D", '❤️', "\U0001F602", "\U0001F62E", "\U0001F622", "\U0001F389"]
+      x-enum-varnames: [ThumbsUp, Heart, Laughing, Surprised, Sad, Party]
+    ReactionCount:
+      description: An item's counts are listed in the order in which each emoji was first used.
+      type: object
+      required: [emoji, count, hasReacted]
+      properties:
+        emoji:
+          $ref: '#/components/schemas/Emoji'
+        count:
+          type: integer
+        hasReacted:
+          type: boolean
+          description: Whether `count` includes the caller.
     RealtimeEventType:
       type: string
       enum:
@@ -2191,11 +2791,17 @@ components:
         - booking.updated
         - booking.cancelled
         - bookingRule.updated
+        - comment.created
+        - comment.updated
+        - community.updated
         - group.updated
         - ledger.updated
         - member.updated
+        - post.created
+        - post.updated
         - property.updated
         - rate.updated
+        - report.updated
         - turn.open
     RealtimeEvent:
       type: object
@@ -2208,6 +2814,8 @@ components:
         bookingId:
           $ref: '#/components/schemas/Id'
         ruleId:
+          $ref: '#/components/schemas/Id'
+        targetId:
           $ref: '#/components/schemas/Id'
   parameters:
     AlbumId:
@@ -2222,6 +2830,24 @@ components:
       required: true
       schema:
         $ref: '#/components/schemas/Id'
+    TargetType:
+      name: targetType
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/ContentType'
+    TargetId:
+      name: targetId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'
+    PageCursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema:
+        type: string
     GroupId:
       name: groupId
       in: path

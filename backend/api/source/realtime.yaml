@@ -27,11 +27,17 @@ components:
         - booking.updated
         - booking.cancelled
         - bookingRule.updated
+        - comment.created
+        - comment.updated
+        - community.updated
         - group.updated
         - ledger.updated
         - member.updated
+        - post.created
+        - post.updated
         - property.updated
         - rate.updated
+        - report.updated
         - turn.open
     RealtimeEvent:
       type: object
@@ -41,3 +47,4 @@ components:
         groupId: { $ref: '#/components/schemas/Id' }
         bookingId: { $ref: '#/components/schemas/Id' }
         ruleId: { $ref: '#/components/schemas/Id' }
+        targetId: { $ref: '#/components/schemas/Id' }

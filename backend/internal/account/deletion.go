@@ -11,6 +11,7 @@ import (
 	"kinstay/internal/album"
 	"kinstay/internal/apperror"
 	"kinstay/internal/auth"
+	"kinstay/internal/content"
 	"kinstay/internal/group"
 	"kinstay/internal/invite"
 	"kinstay/internal/media"
@@ -22,6 +23,7 @@ import (
 // the email address that invite needs.
 var userDataDeleters = []func(ctx context.Context, tx *gorm.DB, userID uuid.UUID) error{
 	album.DeleteUserData,
+	content.DeleteUserData,
 	invite.DeleteUserData,
 	media.DeleteUserData,
 	notification.DeleteUserData,

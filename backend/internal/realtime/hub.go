@@ -20,6 +20,10 @@ type subscription struct {
 	events    chan api.RealtimeEvent
 }
 
+func (s *subscription) isRecipient(message envelope) bool {
+	return slices.Contains(s.groupIDs, message.Event.GroupID) && (message.UserIDs == nil || slices.Contains(message.UserIDs, s.userID))
+}
+
 // Hub fans events out to this instance's sockets.
 type Hub struct {
 	mutex         sync.Mutex
@@ -83,7 +87,7 @@ func (h *Hub) dispatchEnvelope(message envelope) {
 		switch {
 		case sub.userID == message.DisconnectUserID, sub.sessionID == message.DisconnectSessionID:
 			h.closeLocked(sub)
-		case message.Event != nil && slices.Contains(sub.groupIDs, message.Event.GroupID):
+		case message.Event != nil && sub.isRecipient(message):
 			h.sendLocked(sub, *message.Event)
 		}
 	}

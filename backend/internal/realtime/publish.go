@@ -6,6 +6,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,18 +14,34 @@ import (
 	"kinstay/internal/api"
 )
 
-const channelName = "kinstay_realtime"
+const (
+	channelName = "kinstay_realtime"
+	// maxUserIDsPerEnvelope, at 39 bytes each, keeps a payload under NOTIFY's limit of 8000 bytes.
+	maxUserIDsPerEnvelope = 150
+)
 
 // envelope is the NOTIFY payload. It holds an event or a request to close sockets.
 type envelope struct {
-	Event               *api.RealtimeEvent `json:"event,omitempty"`
-	DisconnectUserID    uuid.UUID          `json:"disconnectUserId,omitzero"`
-	DisconnectSessionID uuid.UUID          `json:"disconnectSessionId,omitzero"`
+	Event *api.RealtimeEvent `json:"event,omitempty"`
+	// UserIDs limits Event to some members of its group. It is nil for all of them.
+	UserIDs             []uuid.UUID `json:"userIds,omitempty"`
+	DisconnectUserID    uuid.UUID   `json:"disconnectUserId,omitzero"`
+	DisconnectSessionID uuid.UUID   `json:"disconnectSessionId,omitzero"`
 }
 
 // Publish sends event to the members of its group when tx commits.
 func Publish(ctx context.Context, tx *gorm.DB, event api.RealtimeEvent) error {
 	return sendEnvelope(ctx, tx, envelope{Event: &event})
+}
+
+// PublishToUsers sends event to those of userIDs who are members of its group when tx commits.
+func PublishToUsers(ctx context.Context, tx *gorm.DB, event api.RealtimeEvent, userIDs []uuid.UUID) error {
+	for batch := range slices.Chunk(userIDs, maxUserIDsPerEnvelope) {
+		if err := sendEnvelope(ctx, tx, envelope{Event: &event, UserIDs: batch}); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // DisconnectUser closes the sockets of userID when tx commits. A socket's groups are fixed when it

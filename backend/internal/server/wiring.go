@@ -6,17 +6,22 @@ import (
 	"kinstay/internal/account"
 	"kinstay/internal/album"
 	"kinstay/internal/auth"
+	"kinstay/internal/board"
 	"kinstay/internal/booking"
 	"kinstay/internal/bookingnotification"
 	"kinstay/internal/bookingrule"
 	"kinstay/internal/calendarfeed"
+	"kinstay/internal/comment"
+	"kinstay/internal/community"
 	"kinstay/internal/config"
 	"kinstay/internal/cost"
 	"kinstay/internal/group"
 	"kinstay/internal/invite"
 	"kinstay/internal/media"
+	"kinstay/internal/moderation"
 	"kinstay/internal/notification"
 	"kinstay/internal/property"
+	"kinstay/internal/reaction"
 	"kinstay/internal/realtime"
 	"kinstay/internal/turnnotification"
 )
@@ -26,14 +31,19 @@ type (
 	accountHandler      = account.Handler
 	albumHandler        = album.Handler
 	authHandler         = auth.Handler
+	boardHandler        = board.Handler
 	bookingHandler      = booking.Handler
 	calendarFeedHandler = calendarfeed.Handler
 	bookingRuleHandler  = bookingrule.Handler
+	commentHandler      = comment.Handler
+	communityHandler    = community.Handler
 	costHandler         = cost.Handler
 	groupHandler        = group.Handler
 	inviteHandler       = invite.Handler
+	moderationHandler   = moderation.Handler
 	notificationHandler = notification.Handler
 	propertyHandler     = property.Handler
+	reactionHandler     = reaction.Handler
 )
 
 // handlers implements api.StrictServerInterface.
@@ -41,15 +51,20 @@ type handlers struct {
 	*accountHandler
 	*albumHandler
 	*authHandler
+	*boardHandler
 	*bookingHandler
 	*calendarFeedHandler
 	*bookingRuleHandler
+	*commentHandler
+	*communityHandler
 	*costHandler
 	*groupHandler
 	*healthHandler
 	*inviteHandler
+	*moderationHandler
 	*notificationHandler
 	*propertyHandler
+	*reactionHandler
 }
 
 // features is everything that the feature packages contribute to the server.
@@ -73,7 +88,9 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	bookings := booking.NewService(db, clock, cost.Pricer{}, bookingrule.Checker{}, bookingNotifications)
 	albums := album.NewService(db)
 	accounts := account.NewService(db, clock, groups, bookings)
-	uploads := media.NewService(db, clock, mediaFiles, albums, accounts)
+	posts := board.NewService(db)
+	reports := moderation.NewService(db)
+	uploads := media.NewService(db, clock, mediaFiles, albums, accounts, posts, reports)
 	mediaHandler := media.NewHandler(uploads)
 	turnNotifications := turnnotification.NewService(db, clock)
 	notifications := notification.NewService(db, clock, notification.Options{
@@ -85,6 +102,8 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			notification.EventNewBooking: notification.NewResolver(bookingNotifications.ResolveChange),
 			notification.EventTurnOpen:   notification.NewResolver(turnNotifications.ResolveTurn),
 			notification.EventDayBefore:  notification.NewResolver(bookingNotifications.ResolveReminder),
+			notification.EventBoardPost:  notification.NewResolver(board.ResolveNotification),
+			notification.EventComment:    notification.NewResolver(comment.ResolveNotification),
 		},
 	})
 
@@ -94,15 +113,20 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			account.NewHandler(accounts),
 			album.NewHandler(albums),
 			auth.NewHandler(sessions, invites),
+			board.NewHandler(posts),
 			booking.NewHandler(bookings),
 			calendarfeed.NewHandler(calendarfeed.NewService(db, clock, settings)),
 			bookingrule.NewHandler(bookingrule.NewService(db), clock),
+			comment.NewHandler(comment.NewService(db)),
+			community.NewHandler(community.NewService(db, clock, settings.AppURL)),
 			cost.NewHandler(cost.NewService(db)),
 			group.NewHandler(groups),
 			&healthHandler{db: db, hub: hub},
 			invite.NewHandler(invites),
+			moderation.NewHandler(reports),
 			notification.NewHandler(notifications),
 			property.NewHandler(properties, clock),
+			reaction.NewHandler(reaction.NewService(db)),
 		},
 		plainRoutes: []plainRoute{
 			{http.MethodGet, "/ws", realtime.NewHandler(hub, groups).OpenEventStream},

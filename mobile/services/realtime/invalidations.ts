@@ -21,6 +21,12 @@ export const BOOKING_QUERIES: OperationId[] = [
 /** The queries that change when an album or one of its photos does. */
 export const ALBUM_QUERIES: OperationId[] = ['listAlbums', 'getAlbum', 'listPhotos', 'getPhoto'];
 
+/** The queries that change when a post does. */
+export const POST_QUERIES: OperationId[] = ['listPosts', 'getPost'];
+
+/** The queries that list or count comments. A block or a report also changes all of them. */
+export const CONTENT_QUERIES: OperationId[] = [...POST_QUERIES, ...ALBUM_QUERIES, 'listComments'];
+
 const RULE_QUERIES: OperationId[] = ['listBookingRules', 'getBookingRule', 'quoteBooking'];
 
 const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
@@ -29,9 +35,20 @@ const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
   'booking.updated': BOOKING_QUERIES,
   'booking.cancelled': BOOKING_QUERIES,
   'bookingRule.updated': RULE_QUERIES,
+  'comment.created': CONTENT_QUERIES,
+  'comment.updated': [...CONTENT_QUERIES, 'listReports'],
+  'community.updated': [...POST_QUERIES, 'getCommunity'],
   'group.updated': ['listGroups'],
   'ledger.updated': [...LEDGER_QUERIES, 'getPaymentInfo'],
-  'member.updated': [...BOOKING_QUERIES, 'listGroups', 'listMembers', 'listInvites'],
+  'member.updated': [
+    ...CONTENT_QUERIES,
+    ...BOOKING_QUERIES,
+    'listGroups',
+    'listMembers',
+    'listInvites',
+  ],
+  'post.created': ['listPosts'],
+  'post.updated': [...POST_QUERIES, 'listReports'],
   'property.updated': [
     ...RULE_QUERIES,
     'listProperties',
@@ -40,6 +57,7 @@ const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
     'getNotificationSettings',
   ],
   'rate.updated': ['listRates', 'quoteBooking'],
+  'report.updated': ['listReports'],
   'turn.open': RULE_QUERIES,
 };
 

@@ -1,0 +1,3 @@
+DROP TABLE community_invites;
+ALTER TABLE groups DROP COLUMN community_id;
+DROP TABLE communities;
