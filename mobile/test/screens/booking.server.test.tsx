@@ -1,16 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 
 import { toFormValues } from '@/components/booking/bookingFormValues';
 import * as api from '@/services/api/generated';
 import { fillField, pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
-import { addMember, createGroupWithProperty } from '@/test/server/builders';
+import { addMember, createBooking, createGroupWithProperty } from '@/test/server/builders';
 import { signUp } from '@/test/server/signUp';
 
-type GroupFixture = Awaited<ReturnType<typeof createGroupWithProperty>>;
-
+const ADMIN_DATES = { checkIn: '2027-07-03', checkOut: '2027-07-07' };
 const BOOKING_HINT = 'No stays yet — tap a day to book';
 const OVERLAP_MESSAGE = /overlap Maja Berg’s stay/;
 
@@ -27,25 +24,9 @@ async function signUpAndAddProperty() {
   return app;
 }
 
-/** Books 3 to 7 July for the admin. */
-async function createAdminBooking({ admin, group, property }: GroupFixture) {
-  const { data: booking } = await api.createBooking({
-    auth: admin.token,
-    path: { groupId: group.id },
-    body: {
-      id: randomUUID(),
-      propertyId: property.id,
-      checkIn: '2027-07-03',
-      checkOut: '2027-07-07',
-      guests: 2,
-    },
-  });
-  return booking;
-}
-
 async function selectDatesBesideAdminBooking(checkInDay: number, checkOutDay: number) {
   const fixture = await createGroupWithProperty();
-  await createAdminBooking(fixture);
+  await createBooking(fixture, fixture.admin, ADMIN_DATES);
   await renderApp('/calendar', { session: await addMember(fixture, 'Per Lindqvist') });
   await pressButton(new RegExp(`July ${checkInDay}, 2027`));
   await pressButton(new RegExp(`July ${checkOutDay}, 2027`));
@@ -74,7 +55,7 @@ test('one member’s booking appears on another member’s open calendar', async
   await renderApp('/calendar', { session: await addMember(fixture, 'Per Lindqvist') });
   await screen.findByText(BOOKING_HINT);
 
-  await createAdminBooking(fixture);
+  await createBooking(fixture, fixture.admin, ADMIN_DATES);
 
   expect(await screen.findAllByLabelText('Maja Berg, Lake House, Jul 3 – 7')).toHaveLength(2);
 });
@@ -99,7 +80,7 @@ test('an overlapping booking is refused with the name of who has the dates', asy
 
 test('an edit of a stale copy is explained, and a second save keeps both changes', async () => {
   const fixture = await createGroupWithProperty();
-  const booking = await createAdminBooking(fixture);
+  const booking = await createBooking(fixture, fixture.admin, ADMIN_DATES);
   const request = { auth: fixture.admin.token, path: { bookingId: booking.id } };
   await renderApp(`/bookings/${booking.id}/edit`, { session: fixture.admin });
   await fillField('Note', 'Bringing the kayaks');
