@@ -11,6 +11,7 @@ import (
 	"kinstay/internal/album"
 	"kinstay/internal/apperror"
 	"kinstay/internal/auth"
+	"kinstay/internal/calendarfeed"
 	"kinstay/internal/content"
 	"kinstay/internal/group"
 	"kinstay/internal/invite"
@@ -24,6 +25,7 @@ import (
 var userDataDeleters = []func(ctx context.Context, tx *gorm.DB, userID uuid.UUID) error{
 	album.DeleteUserData,
 	content.DeleteUserData,
+	calendarfeed.DeleteUserData,
 	invite.DeleteUserData,
 	media.DeleteUserData,
 	notification.DeleteUserData,

@@ -58,3 +58,13 @@ func TestRemovalEndsTheFeed(t *testing.T) {
 
 	requestFeed(group, feedURL).RequireError(http.StatusNotFound, "not_found")
 }
+
+func TestAccountDeletionDeletesTheFeed(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	getFeedURL(group, group.Member)
+
+	group.Member.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	require.Zero(t, group.Server.CountRows("calendar_feeds"))
+}

@@ -36,6 +36,12 @@ func (s *Service) RegenerateFeedURL(ctx context.Context, callerID, groupID uuid.
 	return s.storeNewSecret(ctx, callerID, groupID, clause.OnConflict{UpdateAll: true})
 }
 
+// DeleteUserData deletes the feeds of userID.
+func DeleteUserData(ctx context.Context, tx *gorm.DB, userID uuid.UUID) error {
+	_, err := gorm.G[CalendarFeed](tx).Where("user_id = ?", userID).Delete(ctx)
+	return err
+}
+
 // storeNewSecret returns the feed's address. onConflict decides whether an existing secret is kept.
 func (s *Service) storeNewSecret(ctx context.Context, callerID, groupID uuid.UUID, onConflict clause.OnConflict) (string, error) {
 	if _, err := group.RequireMembership(ctx, s.db, callerID, groupID); err != nil {

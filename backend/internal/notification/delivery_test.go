@@ -151,7 +151,5 @@ func TestDeliveredNotificationIsDeletedAfterRetention(t *testing.T) {
 
 	group.Server.RunJobsAfter(31 * 24 * time.Hour)
 
-	var rowCount int64
-	require.NoError(t, group.Server.DB.Table("notifications").Count(&rowCount).Error)
-	require.Zero(t, rowCount)
+	require.Zero(t, group.Server.CountRows("notifications"))
 }

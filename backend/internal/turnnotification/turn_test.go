@@ -154,8 +154,7 @@ func TestSavingTheRuleAgainDoesNotRepeatTheAnnouncement(t *testing.T) {
 func TestArchivedPropertyAnnouncesNoTurn(t *testing.T) {
 	t.Parallel()
 	group, _ := startWithTurn(t)
-	response := group.Admin.Put("/properties/"+group.Property.ID.String()+"/archived", testutil.JSON{"archived": true})
-	require.Less(t, response.Status, http.StatusMultipleChoices)
+	group.PutArchived(group.Admin, true).RequireStatus(http.StatusOK)
 
 	group.Server.RunJobsAt(windowStart)
 
