@@ -37,8 +37,8 @@ export function PreferenceTable({ settings }: { settings: NotificationSettings }
   const canPush = settings.pushAvailable && (permission === 'granted' || permission === 'browser');
 
   return (
-    <ListCard style={styles.card}>
-      <View aria-hidden style={styles.header}>
+    <ListCard>
+      <View aria-hidden style={[styles.cells, styles.header]}>
         <Text variant="overline" tone="muted" style={styles.caption}>
           Tell me about
         </Text>
@@ -102,10 +102,10 @@ function SwitchCell(props: ComponentProps<typeof Switch>) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingRight: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  header: { alignItems: 'center', paddingVertical: spacing.md },
   caption: { flex: 1 },
-  cells: { flexDirection: 'row' },
+  // A cell is wider than its switch, so the last one extends into the card's padding.
+  cells: { flexDirection: 'row', marginRight: -spacing.md },
   cell: { width: COLUMN_WIDTH, flexDirection: 'row', justifyContent: 'center' },
   switchCell: { paddingVertical: spacing.md },
 });

@@ -66,7 +66,7 @@ export default function MoreScreen() {
           icon="calendar"
           color={colors.accentBlue}
           title="Subscribe"
-          subtitle="Stays in your calendar"
+          subtitle="Your own calendar"
           onPress={() => router.push('/subscribe')}
         />
         <TileCard
