@@ -2,6 +2,7 @@ package invarianttest
 
 import (
 	"flag"
+	"net/http"
 	"testing"
 
 	"github.com/samber/lo"
@@ -22,15 +23,18 @@ func TestMain(m *testing.M) {
 
 func TestRandomChangesKeepEveryInvariant(t *testing.T) {
 	group := testutil.StartGroup(t)
+	group.PutRoles(group.Admin, group.Admin, api.RoleAdmin, api.RoleFinancialAdmin).RequireStatus(http.StatusNoContent)
 	countsByOutcome := map[string]int{}
 
 	rapid.Check(t, func(t *rapid.T) {
 		s := newSimulation(t, group, countsByOutcome)
 		t.Repeat(map[string]func(*rapid.T){
-			"create": s.createBooking,
-			"edit":   s.editBooking,
-			"cancel": s.cancelBooking,
-			"":       s.checkInvariants,
+			"create":  s.createBooking,
+			"edit":    s.editBooking,
+			"cancel":  s.cancelBooking,
+			"reprice": s.changeRates,
+			"pay":     s.recordPayment,
+			"":        s.checkInvariants,
 		})
 	})
 
@@ -42,6 +46,9 @@ func (s *simulation) checkInvariants(t *rapid.T) {
 	s.loadBookings()
 	s.requireNoOverlap(t)
 	s.requireNoCapBreach(t)
+	entries := s.group.ListLedgerEntries(s.group.Admin)
+	s.requireOneChargePerPricedBooking(t, entries)
+	s.requireBalancesMatchEntries(t, entries)
 }
 
 func (s *simulation) requireNoOverlap(t *rapid.T) {

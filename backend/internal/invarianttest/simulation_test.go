@@ -25,21 +25,25 @@ type simulation struct {
 	group       *testutil.Group
 	propertyIDs []api.ID
 	rules       []api.BookingRule
+	extras      []api.Extra
 	// bookings are the confirmed bookings that the server listed after the last action.
 	bookings []api.Booking
+	// estimatesByBookingID holds the estimate of each booking's last save, nil when it had no price.
+	estimatesByBookingID map[api.ID]*api.Estimate
 	// countsByOutcome counts saves as "saved" or by their error code.
 	countsByOutcome map[string]int
 }
 
 // newSimulation adds two empty properties to group, each with two seasons and random caps.
 func newSimulation(t *rapid.T, group *testutil.Group, countsByOutcome map[string]int) *simulation {
-	s := &simulation{group: group, countsByOutcome: countsByOutcome}
+	s := &simulation{group: group, estimatesByBookingID: map[api.ID]*api.Estimate{}, countsByOutcome: countsByOutcome}
 	for range 2 {
 		group.Property = group.CreateProperty("Cabin", "Europe/Oslo")
 		s.propertyIDs = append(s.propertyIDs, group.Property.ID)
 		s.createSeason(t, "2027-06-01", "2027-06-14")
 		s.createSeason(t, "2027-06-15", "2027-06-28")
 	}
+	s.createExtras(t)
 	return s
 }
 
@@ -70,6 +74,9 @@ func (s *simulation) cancelBooking(t *rapid.T) {
 func (s *simulation) recordSave(t *rapid.T, quote api.BookingQuote, response *testutil.Response) {
 	if quote.Violation == nil {
 		require.Less(t, response.Status, http.StatusMultipleChoices, "response body: %s", response.Body)
+		saved := testutil.DecodeBody[api.Booking](response, response.Status)
+		require.Equal(t, quote.Estimate, saved.Estimate)
+		s.estimatesByBookingID[saved.ID] = saved.Estimate
 		s.countsByOutcome["saved"]++
 		return
 	}
@@ -89,12 +96,14 @@ func (s *simulation) loadBookings() {
 
 func (s *simulation) drawInput(t *rapid.T) api.BookingInput {
 	checkIn := firstCheckIn.AddDays(rapid.IntRange(0, checkInDayCount).Draw(t, "checkInOffset"))
+	propertyID := rapid.SampledFrom(s.propertyIDs).Draw(t, "propertyID")
 	return api.BookingInput{
-		PropertyID: rapid.SampledFrom(s.propertyIDs).Draw(t, "propertyID"),
+		PropertyID: propertyID,
 		UserID:     new(rapid.SampledFrom([]api.ID{s.group.Admin.ID, s.group.Member.ID}).Draw(t, "userID")),
 		CheckIn:    checkIn,
 		CheckOut:   checkIn.AddDays(rapid.IntRange(1, maxNightCount).Draw(t, "nightCount")),
 		Guests:     2,
+		Extras:     s.drawExtras(t, propertyID),
 	}
 }
 
