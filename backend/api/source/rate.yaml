@@ -2,7 +2,7 @@ paths:
   /currencies:
     get:
       operationId: listCurrencies
-      summary: List the accepted currencies, the most traded first.
+      summary: List the accepted currencies, the ten major ones first.
       responses:
         '200':
           description: The currency codes.

@@ -10,7 +10,7 @@ import (
 	"kinstay/internal/apperror"
 )
 
-// ListCurrencies returns the ISO 4217 codes that ParseAmount accepts, the most traded first.
+// ListCurrencies returns the ISO 4217 codes that ParseAmount accepts, the ten major ones first.
 func ListCurrencies() []string {
 	return currency.GetCurrencyCodes()
 }

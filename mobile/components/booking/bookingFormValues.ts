@@ -24,7 +24,11 @@ function isDeepEqual(first: unknown, second: unknown): boolean {
 }
 
 export function matchesBooking(values: BookingFormValues, booking: Booking): boolean {
-  return isDeepEqual(values, toFormValues(booking));
+  const extras = booking.estimate?.extras.map(({ extraId, qty }) => ({ extraId, qty })) ?? [];
+  return isDeepEqual(
+    { ...values, extras: values.extras ?? [] },
+    { ...toFormValues(booking), extras },
+  );
 }
 
 /** Returns the values of `latestBooking` with every edit that `values` makes to `baseBooking`. */

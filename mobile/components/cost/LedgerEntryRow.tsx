@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,6 +13,9 @@ import { formatMoney } from '@/utils/money';
 
 import { entryTypeDetails } from './entryTypeDetails';
 
+/** In a narrower window, or with larger text, the amount and description need the icon's space. */
+const MIN_WIDTH_FOR_ICON = 340;
+
 type LedgerEntryRowProps = {
   entry: LedgerEntry;
   /** The property of a booking's charge. */
@@ -23,6 +27,7 @@ type LedgerEntryRowProps = {
 
 export function LedgerEntryRow({ entry, property, showsMember, onEdit }: LedgerEntryRowProps) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const { booking } = entry;
   const { label, icon, color } = entryTypeDetails[entry.type];
   const isPayment = entry.type === 'payment';
@@ -36,7 +41,11 @@ export function LedgerEntryRow({ entry, property, showsMember, onEdit }: LedgerE
 
   return (
     <ListRow
-      leading={<IconTile icon={booking ? 'bed' : icon} color={property?.color ?? colors[color]} />}
+      leading={
+        width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          <IconTile icon={booking ? 'bed' : icon} color={property?.color ?? colors[color]} />
+        )
+      }
       title={showsMember ? entry.userDisplayName : subject}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       trailing={

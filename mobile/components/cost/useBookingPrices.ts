@@ -22,8 +22,8 @@ export function useBookingPrices(
   editedBooking?: Booking,
 ): BookingPrices {
   const rate = useRates().data?.find(({ propertyId }) => propertyId === values.propertyId);
-  const estimate =
-    editedBooking?.propertyId === values.propertyId ? editedBooking.estimate : undefined;
+  const keepsPrices = editedBooking?.propertyId === values.propertyId;
+  const estimate = keepsPrices ? editedBooking.estimate : undefined;
   const currency = (estimate ?? rate)?.currency;
   if (!currency) return { extraOptions: [] };
 
@@ -40,7 +40,7 @@ export function useBookingPrices(
     }),
   );
   const selectedExtras = extraOptions.filter(({ qty }) => qty > 0);
-  const nightly = (editedBooking?.propertyId === values.propertyId ? estimate : rate)?.nightly;
+  const nightly = (keepsPrices ? estimate : rate)?.nightly;
 
   return {
     nightlyText: nightly && describeUnitPrice(nightly, currency, 'perNight'),

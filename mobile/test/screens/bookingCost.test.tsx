@@ -5,7 +5,7 @@ import { buildBooking } from '@/test/builders/booking';
 import { buildEstimate, buildRate } from '@/test/builders/cost';
 import { buildProperty } from '@/test/builders/property';
 import { pressButton, pressControl } from '@/test/interactions';
-import { mockApi } from '@/test/mockApi';
+import { mockApi, mockApiError } from '@/test/mockApi';
 import { mockBookings } from '@/test/mockBookings';
 import { emitRealtimeEvent } from '@/test/realtime';
 import { renderApp } from '@/test/renderApp';
@@ -93,6 +93,21 @@ test('an extra of the previously selected property is not sent', async () => {
   await pressControl('radio', 'Ski Cabin');
 
   expect(await saveForm('createBooking')).toBeUndefined();
+});
+
+test('a second attempt to save with an extra books without a further edit', async () => {
+  await selectDates();
+  await pressButton('Increase Cleaning');
+  mockApiError('createBooking', 500, { code: 'internal', message: 'Something went wrong.' });
+  await pressButton('Save');
+  await screen.findByText('Something went wrong.');
+
+  mockApi('createBooking', ({ body: { extras, ...values } }) =>
+    buildBooking({ ...values, estimate: buildEstimate() }),
+  );
+  await pressButton('Save');
+
+  expect(await screen.findByText('Stay booked')).toBeOnTheScreen();
 });
 
 test('a rate change refreshes the estimate', async () => {
