@@ -1,4 +1,4 @@
-import { addDays, addYears, countDays } from '@/utils/dates';
+import { addYears, countDays, getLastDate, getMonth } from '@/utils/dates';
 import { addDaysToDateTime, splitDateTime } from '@/utils/localDateTime';
 import { rotateGroups } from '@/utils/pickingSchedule';
 
@@ -20,8 +20,7 @@ export function copyToNextYear(values: RuleFormValues): RuleFormValues {
     ...values,
     name: values.name.replace(YEAR_PATTERN, incrementNumbers),
     seasonStart: addYears(values.seasonStart, 1),
-    // Moving the day after keeps a season that ends with February at the end of February.
-    seasonEnd: addDays(addYears(addDays(values.seasonEnd, 1), 1), -1),
+    seasonEnd: moveSeasonEnd(values.seasonEnd),
     pickingGroups: rotateGroups(values.pickingGroups).map((group) => ({
       ...group,
       windowStart: moveTime(group.windowStart),
@@ -29,6 +28,12 @@ export function copyToNextYear(values: RuleFormValues): RuleFormValues {
     })),
     openAllAt: values.openAllAt && moveTime(values.openAllAt),
   };
+}
+
+/** A season that ends with February keeps doing so in a leap year. */
+function moveSeasonEnd(seasonEnd: string): string {
+  const nextEnd = addYears(seasonEnd, 1);
+  return seasonEnd === getLastDate(getMonth(seasonEnd)) ? getLastDate(getMonth(nextEnd)) : nextEnd;
 }
 
 function incrementNumbers(text: string): string {

@@ -19,28 +19,30 @@ export const MonthSeasons = memo(function MonthSeasons({ month }: { month: strin
   const { scheme } = useTheme();
   const { seasons, properties } = useMonthViewData();
   const laneCount = properties.length;
-
-  return layoutBarSegments(seasons, listWeekStarts(month, firstWeekday)).map(
-    ({ booking: { rule, property }, weekIndex, start, end }) => (
-      <View
-        key={`${rule.id}:${weekIndex}`}
-        testID="season-mark"
-        style={[
-          styles.band,
-          {
-            top:
-              weekIndex * getRowHeight(laneCount) +
-              getLaneOffset(properties.indexOf(property), laneCount),
-            height: getBarHeight(laneCount),
-            left: toPercentage(Math.floor(start)),
-            width: toPercentage(Math.floor(end) - Math.floor(start)),
-            backgroundColor: property.color,
-            opacity: SEASON_MARK_OPACITY[scheme],
-          },
-        ]}
-      />
-    ),
+  // A row that holds only the morning after the last night has nothing to mark.
+  const segments = layoutBarSegments(seasons, listWeekStarts(month, firstWeekday)).filter(
+    ({ end }) => end >= 1,
   );
+
+  return segments.map(({ booking: { rule, property }, weekIndex, start, end }) => (
+    <View
+      key={`${rule.id}:${weekIndex}`}
+      testID="season-mark"
+      style={[
+        styles.band,
+        {
+          top:
+            weekIndex * getRowHeight(laneCount) +
+            getLaneOffset(properties.indexOf(property), laneCount),
+          height: getBarHeight(laneCount),
+          left: toPercentage(Math.floor(start)),
+          width: toPercentage(Math.floor(end) - Math.floor(start)),
+          backgroundColor: property.color,
+          opacity: SEASON_MARK_OPACITY[scheme],
+        },
+      ]}
+    />
+  ));
 });
 
 const styles = StyleSheet.create({
