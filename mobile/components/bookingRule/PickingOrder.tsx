@@ -5,9 +5,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useToday } from '@/hooks/useToday';
-import type { MemberNights, PickingGroup } from '@/services/api/generated';
+import type { Member, MemberNights, PickingGroup } from '@/services/api/generated';
 import { formatCount } from '@/utils/formatCount';
 import { formatDateRange } from '@/utils/formatDate';
+import { getShortName } from '@/utils/memberNames';
 import { sumNights } from '@/utils/memberNights';
 
 import { describeTimeZone, formatWindowTime } from './describeRule';
@@ -17,7 +18,7 @@ import type { LoadedRule } from './RuleLoader';
 const openBadge = <Badge tone="success" label="Open now" />;
 
 /** Shows who books when. A season that is always open has no order to show. */
-export function PickingOrder({ rule, property }: Omit<LoadedRule, 'members'>) {
+export function PickingOrder({ rule, property, members }: LoadedRule) {
   const userId = useCurrentUser().id;
   const today = useToday(property);
   const timeZoneNote = describeTimeZone(property);
@@ -25,6 +26,7 @@ export function PickingOrder({ rule, property }: Omit<LoadedRule, 'members'>) {
 
   function renderGroup(group: PickingGroup) {
     const status = group.windowStatus;
+    const memberNames = listUnnamedMembers(group, members, userId);
     return (
       <ListRow
         key={group.id}
@@ -34,7 +36,13 @@ export function PickingOrder({ rule, property }: Omit<LoadedRule, 'members'>) {
           <OrderMarker status={status} content={status === 'closed' ? 'checkmark' : group.order} />
         }
         trailing={status === 'open' && openBadge}
-      />
+      >
+        {memberNames.length > 0 && (
+          <Text variant="label" tone="muted">
+            With {memberNames.join(', ')}
+          </Text>
+        )}
+      </ListRow>
     );
   }
 
@@ -58,6 +66,14 @@ export function PickingOrder({ rule, property }: Omit<LoadedRule, 'members'>) {
       ) : null}
     </>
   );
+}
+
+/** Lists the members whom the row's title leaves out. */
+function listUnnamedMembers(group: PickingGroup, members: Member[], currentUserId: string) {
+  return members
+    .filter(({ userId }) => group.memberIds.includes(userId) && userId !== currentUserId)
+    .map((member) => getShortName(member, members))
+    .filter((name) => !group.name.includes(name));
 }
 
 function describeWindow(group: PickingGroup, memberNights: MemberNights[], today: string): string {

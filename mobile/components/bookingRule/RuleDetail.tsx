@@ -48,7 +48,7 @@ export function RuleDetail({ rule, property, members }: LoadedRule) {
         suffix={rule.maxNightsPerPerson ? 'used' : 'booked by you'}
         color={property.color}
       />
-      <PickingOrder rule={rule} property={property} />
+      <PickingOrder rule={rule} property={property} members={members} />
       <SectionHeader
         title="Nights this season"
         action={{

@@ -1,5 +1,6 @@
-import { useFormState, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
+import { Banner } from '@/components/ui/Banner';
 import { FormDateField } from '@/components/ui/FormDateField';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -7,6 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import type { Member, Property } from '@/services/api/generated';
+import { splitDateTime } from '@/utils/localDateTime';
 import { formatNames } from '@/utils/memberNames';
 import { getDefaultStart, type PickingGroupDraft } from '@/utils/pickingSchedule';
 
@@ -27,6 +29,7 @@ export function ScheduleFields({ form, property, members }: ScheduleFieldsProps)
   const today = useToday(property);
   const [schedule, setSchedule] = usePickingSchedule(form);
   const { errors } = useFormState({ control: form.control });
+  const seasonStart = useWatch({ control: form.control, name: 'seasonStart' });
   const hasGroups = schedule.pickingGroups.length > 0;
   const hasOpenAllAt = schedule.openAllAt !== '';
 
@@ -64,6 +67,13 @@ export function ScheduleFields({ form, property, members }: ScheduleFieldsProps)
           name="openAllAt"
           label="Open to everyone from"
           hint={hasGroups ? describeUnassigned(schedule.pickingGroups, members) : undefined}
+        />
+      )}
+      {splitDateTime(schedule.openAllAt).date > seasonStart && (
+        <Banner
+          tone="warning"
+          title="The season begins before it opens to everyone"
+          message="Some people won’t be able to book its first nights."
         />
       )}
     </>

@@ -58,7 +58,7 @@ export function SeasonFields({ form, property }: SeasonFieldsProps) {
         rules={CAP_RULES}
         label="Nights per person"
         placeholder="No limit"
-        hint="The most that one person can book in the whole season."
+        hint="The most that anyone can book in this season."
         inputMode="numeric"
       />
     </>

@@ -31,7 +31,7 @@ function TurnOpenBanner({ rule, property }: { rule: BookingRule; property: Prope
       tone="success"
       icon="megaphone"
       title="Your turn is open"
-      message={`${property.name}, ${rule.name} · until ${formatWindowTime(pickingGroup.windowEnd, today)}`}
+      message={`${property.name}, ${rule.name}\nUntil ${formatWindowTime(pickingGroup.windowEnd, today)}`}
       action={{
         label: 'Book',
         accessibilityLabel: `Book ${rule.name}`,

@@ -5,6 +5,9 @@ import { radius, sizes, typography, useTheme } from '@/theme';
 import type { DateInputProps } from './DateInputProps';
 
 const DATE_LIMITS = { min: '1900-01-01', max: '2199-12-31' };
+/** The font of react-native-web's text, which a plain input does not inherit. */
+const FONT_FAMILY =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
 /** The browser's own input, because the phone's picker draws nothing here. */
 export function DateInput({ label, error, mode, value, onChange }: DateInputProps) {
@@ -34,7 +37,7 @@ export function DateInput({ label, error, mode, value, onChange }: DateInputProp
         padding: '0 10px 0 14px',
         border: `1px solid ${error ? colors.danger : colors.inputBorder}`,
         borderRadius: radius.control,
-        font: `${typography.body.fontSize}px system-ui, sans-serif`,
+        font: `${typography.body.fontSize}px ${FONT_FAMILY}`,
         color: colors.text,
         backgroundColor: colors.surface,
         colorScheme: scheme,

@@ -37,5 +37,5 @@ test('each button is named with its value', () => {
   renderField('2027-03-01T21:05');
 
   expect(screen.getByRole('button', { name: 'Opens, date: Mar 1, 2027' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Opens, time: 9:05 PM' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Opens, time: 21:05' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { use, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -19,7 +19,13 @@ export function ReorderHandle({ label }: ReorderHandleProps) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const row = use(ReorderableRowContext);
   if (!row) throw new Error('ReorderHandle must be rendered inside a ReorderableList');
-  const { index, rowCount, gesture, onMove } = row;
+  const { index, rowCount, gesture, isDragged, onMove } = row;
+
+  // A browser reports the end of a mouse drag as a click, which must not open the menu.
+  const hasDraggedRef = useRef(false);
+  useEffect(() => {
+    if (isDragged) hasDraggedRef.current = true;
+  }, [isDragged]);
 
   function moveRow(toIndex: number) {
     onMove(toIndex);
@@ -42,7 +48,10 @@ export function ReorderHandle({ label }: ReorderHandleProps) {
             onAccessibilityAction={({ nativeEvent }) =>
               actions.find((action) => action.label === nativeEvent.actionName)?.onPress()
             }
-            onPress={() => setIsMenuOpen(true)}
+            onPressIn={() => {
+              hasDraggedRef.current = isDragged;
+            }}
+            onPress={() => setIsMenuOpen(!hasDraggedRef.current)}
             style={styles.handle}
           >
             <Icon name="reorder-three" size={26} tone="muted" />

@@ -7,11 +7,10 @@ import Animated from 'react-native-reanimated';
 const DRAG_START_DISTANCE = 4;
 
 type RowPosition = { index: number; rowCount: number; onMove: (toIndex: number) => void };
+type RowState = RowPosition & { gesture: PanGesture; isDragged: boolean };
 
 /** Connects a `ReorderHandle` to its row. */
-export const ReorderableRowContext = createContext<(RowPosition & { gesture: PanGesture }) | null>(
-  null,
-);
+export const ReorderableRowContext = createContext<RowState | null>(null);
 
 type ReorderableRowProps = RowPosition & {
   /** How far the row moves to make room for the dragged one, or null while none is dragged. */
@@ -32,6 +31,7 @@ export function ReorderableRow({
   ...position
 }: ReorderableRowProps) {
   const [dragOffset, setDragOffset] = useState<number | null>(null);
+  const isDragged = dragOffset !== null;
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
@@ -51,12 +51,14 @@ export function ReorderableRow({
       onLayout={(event) => onResize(event.nativeEvent.layout.height)}
       style={[
         { transform: [{ translateY: dragOffset ?? shift ?? 0 }] },
-        dragOffset !== null && styles.dragged,
-        dragOffset === null &&
+        isDragged && styles.dragged,
+        !isDragged &&
           shift !== null && { transitionProperty: 'transform', transitionDuration: 150 },
       ]}
     >
-      <ReorderableRowContext value={{ ...position, gesture }}>{children}</ReorderableRowContext>
+      <ReorderableRowContext value={{ ...position, gesture, isDragged }}>
+        {children}
+      </ReorderableRowContext>
     </Animated.View>
   );
 }

@@ -105,6 +105,15 @@ test('a season without groups can have an opening date', async () => {
   expect((await saveRule())?.openAllAt).toBe('2028-02-01T09:00');
 });
 
+test('the editor warns when picking runs into the season', async () => {
+  await renderApp(EDITOR_URL);
+  await addGroup('Per');
+
+  await pickDate('First turn opens, date', '2028-05-30');
+
+  expect(screen.getByText('The season begins before it opens to everyone')).toBeOnTheScreen();
+});
+
 test('a first night after the last night moves the whole season', async () => {
   await renderApp(EDITOR_URL);
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildBookingRule } from '@/test/builders/bookingRule';
+import { buildBookingRule, buildPickingGroup } from '@/test/builders/bookingRule';
 import { buildGroup } from '@/test/builders/group';
 import { pressButton } from '@/test/interactions';
 import { mockApi, mockApiError } from '@/test/mockApi';
@@ -51,9 +51,17 @@ test('the picking order says whose turn it is', async () => {
 
   expect(await screen.findByText('The Bergs (you)')).toBeOnTheScreen();
   expect(screen.getByText('Jun 21 – 27 · 7 nights booked')).toBeOnTheScreen();
-  expect(screen.getByText('Until Sun, Jul 4, 9:00 PM')).toBeOnTheScreen();
-  expect(screen.getByText('Opens Mon, Jul 5, 9:00 AM')).toBeOnTheScreen();
-  expect(screen.getByText('From Mon, Jul 12, 9:00 AM')).toBeOnTheScreen();
+  expect(screen.getByText('Until Sun, Jul 4, 21:00')).toBeOnTheScreen();
+  expect(screen.getByText('Opens Mon, Jul 5, 09:00')).toBeOnTheScreen();
+  expect(screen.getByText('From Mon, Jul 12, 09:00')).toBeOnTheScreen();
+});
+
+test('a group lists the members whom its name leaves out', async () => {
+  mockBookingRule({ pickingGroups: [buildPickingGroup({ memberIds: ['user-1', 'user-3'] })] });
+
+  await renderApp(SEASON_URL);
+
+  expect(await screen.findByText('With Elin')).toBeOnTheScreen();
 });
 
 test('every member’s nights are listed, most first', async () => {

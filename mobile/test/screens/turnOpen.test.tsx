@@ -24,9 +24,7 @@ async function openHomeWithBanner() {
 test('Home says where and until when the turn is open', async () => {
   await openHomeWithBanner();
 
-  expect(
-    screen.getByText('Lake House, Winter 2027–28 · until Sun, Jul 4, 9:00 PM'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Lake House, Winter 2027–28 Until Sun, Jul 4, 21:00')).toBeOnTheScreen();
 });
 
 test('the banner appears on turn.open', async () => {
