@@ -13,6 +13,8 @@ output-options:
   # Keeps the schemas of the excluded operations, which are plain Gin routes.
   skip-prune: true
   exclude-operation-ids:
+    - getGuestPage
+    - getGuestPhoto
     - getMedia
     - openEventStream
     - uploadMedia

@@ -839,6 +839,136 @@ paths:
                 $ref: '#/components/schemas/CommunityInvitePreview'
         default:
           $ref: '#/components/responses/Failure'
+  /groups/{groupId}/contacts:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listContacts
+      summary: List the contacts of all of a group's properties, by name.
+      responses:
+        '200':
+          description: The contacts.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Contact'
+        default:
+          $ref: '#/components/responses/Failure'
+  /properties/{propertyId}/contacts:
+    parameters:
+      - $ref: '#/components/parameters/PropertyId'
+    post:
+      operationId: createContact
+      summary: Add a contact (admin, or admin of the property).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactInput'
+      responses:
+        '201':
+          description: The new contact.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+        default:
+          $ref: '#/components/responses/Failure'
+  /contacts/{contactId}:
+    parameters:
+      - $ref: '#/components/parameters/ContactId'
+    put:
+      operationId: updateContact
+      summary: Replace a contact's details (admin, or admin of the property).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactInput'
+      responses:
+        '204':
+          description: The contact is updated.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteContact
+      summary: Delete a contact and its visits (admin, or admin of the property).
+      responses:
+        '204':
+          description: The contact is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /contacts/{contactId}/visits:
+    parameters:
+      - $ref: '#/components/parameters/ContactId'
+    get:
+      operationId: listVisits
+      summary: List a contact's visits, latest first, 50 to a page.
+      parameters:
+        - name: cursor
+          in: query
+          description: The `nextCursor` of the previous page.
+          schema: {type: string}
+      responses:
+        '200':
+          description: One page of visits.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createVisit
+      summary: Record a visit (any member).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitInput'
+      responses:
+        '201':
+          description: The new visit.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+        default:
+          $ref: '#/components/responses/Failure'
+  /visits/{visitId}:
+    parameters:
+      - {name: visitId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    put:
+      operationId: updateVisit
+      summary: Replace a visit's date and note (its author, an admin, or admin of the property).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitInput'
+      responses:
+        '204':
+          description: The visit is updated.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteVisit
+      summary: Delete a visit (its author, an admin, or admin of the property).
+      responses:
+        '204':
+          description: The visit is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
   /groups:
     get:
       operationId: listGroups
@@ -934,6 +1064,146 @@ paths:
       responses:
         '204':
           description: The roles are saved.
+        default:
+          $ref: '#/components/responses/Failure'
+  /groups/{groupId}/guides:
+    parameters:
+      - $ref: '#/components/parameters/GroupId'
+    get:
+      operationId: listGuides
+      summary: List the guides of all of a group's properties with their steps, by kind and title.
+      responses:
+        '200':
+          description: The guides.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Guide'
+        default:
+          $ref: '#/components/responses/Failure'
+  /properties/{propertyId}/guides:
+    parameters:
+      - $ref: '#/components/parameters/PropertyId'
+    post:
+      operationId: createGuide
+      summary: Add a guide (admin, or admin of the property).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuideInput'
+      responses:
+        '201':
+          description: The new guide.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guide'
+        default:
+          $ref: '#/components/responses/Failure'
+  /guides/{guideId}:
+    parameters:
+      - $ref: '#/components/parameters/GuideId'
+    put:
+      operationId: updateGuide
+      summary: Replace a guide (admin, or admin of the property). A stale `version` gets 409.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuideUpdate'
+      responses:
+        '200':
+          description: The updated guide, whose guest link stays the same.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guide'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteGuide
+      summary: Delete a guide with its photos and guest link (admin, or admin of the property).
+      responses:
+        '204':
+          description: The guide is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /guides/{guideId}/guest-link:
+    parameters:
+      - $ref: '#/components/parameters/GuideId'
+    get:
+      operationId: getGuestLink
+      summary: Read the address of a guide's guest page (admin, or admin of the property).
+      responses:
+        '200':
+          description: The link, which stays the same until it is regenerated.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestLink'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: regenerateGuestLink
+      summary: Give a guide a new public token (admin, or admin of the property).
+      responses:
+        '200':
+          description: The new link. The old one no longer opens the guide or its photos.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestLink'
+        default:
+          $ref: '#/components/responses/Failure'
+  /guest/{publicToken}:
+    parameters:
+      - $ref: '#/components/parameters/PublicToken'
+    get:
+      operationId: getGuestPage
+      summary: Read one guide's title, steps and photos as a page without scripts.
+      security: []
+      responses:
+        '200':
+          description: The guide.
+          content:
+            text/html:
+              schema:
+                type: string
+        '404':
+          description: A page that explains that the link no longer works.
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Failure'
+  /guest/{publicToken}/photos/{key}:
+    parameters:
+      - $ref: '#/components/parameters/PublicToken'
+      - {name: key, in: path, required: true, schema: {$ref: '#/components/schemas/StorageKey'}}
+    get:
+      operationId: getGuestPhoto
+      summary: Read the photo of one of that guide's steps.
+      security: []
+      parameters:
+        - {name: size, in: query, schema: {$ref: '#/components/schemas/MediaSize'}}
+      responses:
+        '200':
+          description: The photo, at full size by default.
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: '#/components/responses/Failure'
   /groups/{groupId}/invites:
@@ -2239,6 +2509,84 @@ components:
           type: string
         inviterGroupName:
           type: string
+    ContactInput:
+      type: object
+      required: [name, trade, phone, notes]
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        trade:
+          type: string
+          maxLength: 100
+        phone:
+          description: Empty, or one number in any usual notation with an optional extension.
+          type: string
+          maxLength: 100
+        notes:
+          type: string
+          maxLength: 2000
+    Contact:
+      type: object
+      required: [id, propertyId, name, trade, phone, notes, recentVisits]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        propertyId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        trade:
+          type: string
+        phone:
+          type: string
+          description: As it was typed.
+        phoneUri:
+          type: string
+          description: 'The `tel:` URI that dials a non-empty `phone`.'
+        notes:
+          type: string
+        recentVisits:
+          description: The first 10 of `listVisits`.
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+    VisitInput:
+      description: "`date` is not after the property's current date."
+      type: object
+      required: [date, note]
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        note:
+          type: string
+          maxLength: 2000
+    Visit:
+      description: '`userId` and `displayName` are those of the person who recorded it.'
+      type: object
+      required: [id, contactId, date, userId, displayName, note]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        contactId:
+          $ref: '#/components/schemas/Id'
+        date:
+          $ref: '#/components/schemas/Date'
+        userId:
+          $ref: '#/components/schemas/Id'
+        displayName:
+          type: string
+        note:
+          type: string
+    VisitPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+        nextCursor:
+          type: string
     ContentType:
       description: >-
         Content is visible to its audience, a group or a community. It is left out of every response and event once an admin has removed it, and for a user who reported it or blocked its author.
@@ -2318,6 +2666,71 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Id'
+    GuideKind:
+      type: string
+      enum: [checkin, checkout, open, close, storm, custom]
+    GuideStep:
+      description: >-
+        The client generates `id`, which is unique within the guide and stays the same when the step is edited or moved.
+      type: object
+      required: [id, text]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        text:
+          type: string
+          maxLength: 1000
+          pattern: '[^\p{Z}\p{C}]'
+          x-format-message: Write what to do in this step.
+        photoKey:
+          $ref: '#/components/schemas/StorageKey'
+    GuideInput:
+      type: object
+      required: [kind, title, steps]
+      properties:
+        kind:
+          $ref: '#/components/schemas/GuideKind'
+        title:
+          $ref: '#/components/schemas/Name'
+        steps:
+          description: In order.
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            $ref: '#/components/schemas/GuideStep'
+    GuideUpdate:
+      allOf:
+        - $ref: '#/components/schemas/GuideInput'
+        - type: object
+          required: [version]
+          properties:
+            version: {type: integer, description: The version that the edit started from.}
+    Guide:
+      type: object
+      required: [id, propertyId, kind, title, steps, version]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        propertyId:
+          $ref: '#/components/schemas/Id'
+        kind:
+          $ref: '#/components/schemas/GuideKind'
+        title:
+          type: string
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuideStep'
+        version:
+          type: integer
+          description: Increases with every edit.
+    GuestLink:
+      type: object
+      required: [url]
+      properties:
+        url:
+          type: string
     InviteKind:
       type: string
       enum: [email, link]
@@ -2794,7 +3207,9 @@ components:
         - comment.created
         - comment.updated
         - community.updated
+        - contact.updated
         - group.updated
+        - guide.updated
         - ledger.updated
         - member.updated
         - post.created
@@ -2830,6 +3245,12 @@ components:
       required: true
       schema:
         $ref: '#/components/schemas/Id'
+    ContactId:
+      name: contactId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'
     TargetType:
       name: targetType
       in: path
@@ -2860,6 +3281,18 @@ components:
       required: true
       schema:
         $ref: '#/components/schemas/Id'
+    GuideId:
+      name: guideId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'
+    PublicToken:
+      name: publicToken
+      in: path
+      required: true
+      schema:
+        type: string
     InviteToken:
       name: token
       in: path

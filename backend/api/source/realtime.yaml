@@ -30,7 +30,9 @@ components:
         - comment.created
         - comment.updated
         - community.updated
+        - contact.updated
         - group.updated
+        - guide.updated
         - ledger.updated
         - member.updated
         - post.created

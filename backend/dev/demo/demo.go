@@ -75,6 +75,8 @@ func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB,
 		s.seedBookingRules()
 		s.seedAvatars()
 		s.seedAlbums()
+		s.seedGuides()
+		s.seedContacts()
 		if s.err != nil {
 			return s.err
 		}

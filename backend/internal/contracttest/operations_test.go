@@ -15,6 +15,8 @@ import (
 // publicOperationIDs need no session.
 var publicOperationIDs = []string{
 	"downloadCalendarFeed",
+	"getGuestPage",
+	"getGuestPhoto",
 	"getHealth",
 	"previewInvite",
 	"requestSignIn",
@@ -52,9 +54,11 @@ var requestBuilders = lo.Assign(
 	bookingRequestBuilders,
 	bookingRuleRequestBuilders,
 	communityRequestBuilders,
+	contactRequestBuilders,
 	costRequestBuilders,
 	calendarFeedRequestBuilders,
 	groupRequestBuilders,
+	guideRequestBuilders,
 	notificationRequestBuilders,
 	propertyRequestBuilders,
 )

@@ -2,15 +2,12 @@ package cost
 
 import (
 	"context"
-	"fmt"
-	"strconv"
-	"strings"
 
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"kinstay/internal/apperror"
+	"kinstay/internal/database"
 )
 
 const ledgerPageSize = 50
@@ -22,30 +19,12 @@ func (s *Service) ListEntries(ctx context.Context, callerID, groupID, userID uui
 	if err != nil {
 		return nil, "", err
 	}
-	query := queryEntries(s.db).Where(scope)
-	if cursor != "" {
-		date, sortOrder, err := parseCursor(cursor)
-		if err != nil {
-			return nil, "", err
-		}
-		query = query.Where("(date, sort_order) < (?, ?)", date, sortOrder)
-	}
-	entries, err := query.Order("date DESC, sort_order DESC").Limit(ledgerPageSize + 1).Find(ctx)
-	if err != nil || len(entries) <= ledgerPageSize {
-		return entries, "", err
-	}
-	last := entries[ledgerPageSize-1]
-	return entries[:ledgerPageSize], fmt.Sprintf("%s_%d", last.Date, last.SortOrder), nil
+	return database.FindDatedPage(ctx, queryEntries(s.db).Where(scope), cursor, ledgerPageSize)
 }
 
-func parseCursor(cursor string) (civil.Date, int64, error) {
-	dateText, sortOrderText, _ := strings.Cut(cursor, "_")
-	date, dateErr := civil.ParseDate(dateText)
-	sortOrder, sortOrderErr := strconv.ParseInt(sortOrderText, 10, 64)
-	if dateErr != nil || sortOrderErr != nil || date.Year == 0 {
-		return date, 0, apperror.InvalidField("cursor", "This list is out of date. Refresh it and try again.")
-	}
-	return date, sortOrder, nil
+// GetSortKey implements database.DatedRow.
+func (e LedgerEntry) GetSortKey() (civil.Date, int64) {
+	return e.Date, e.SortOrder
 }
 
 // queryEntries selects entries with the member's name and the details of a charged booking.

@@ -41,7 +41,7 @@ func FindPage[T interface{ formatCursor() string }](ctx context.Context, query g
 	if cursor != "" {
 		lastSortOrder, err := strconv.ParseInt(cursor, 10, 64)
 		if err != nil {
-			return Page[T]{}, apperror.InvalidField("cursor", "This list is out of date. Refresh it and try again.")
+			return Page[T]{}, newCursorError()
 		}
 		query = query.Where(order.afterCursor, lastSortOrder)
 	}
@@ -50,4 +50,8 @@ func FindPage[T interface{ formatCursor() string }](ctx context.Context, query g
 		return Page[T]{Rows: rows}, err
 	}
 	return Page[T]{Rows: rows[:size], NextCursor: rows[size-1].formatCursor()}, nil
+}
+
+func newCursorError() error {
+	return apperror.InvalidField("cursor", "This list is out of date. Refresh it and try again.")
 }

@@ -14,8 +14,10 @@ import (
 	"kinstay/internal/comment"
 	"kinstay/internal/community"
 	"kinstay/internal/config"
+	"kinstay/internal/contact"
 	"kinstay/internal/cost"
 	"kinstay/internal/group"
+	"kinstay/internal/guide"
 	"kinstay/internal/invite"
 	"kinstay/internal/media"
 	"kinstay/internal/moderation"
@@ -37,8 +39,10 @@ type (
 	bookingRuleHandler  = bookingrule.Handler
 	commentHandler      = comment.Handler
 	communityHandler    = community.Handler
+	contactHandler      = contact.Handler
 	costHandler         = cost.Handler
 	groupHandler        = group.Handler
+	guideHandler        = guide.Handler
 	inviteHandler       = invite.Handler
 	moderationHandler   = moderation.Handler
 	notificationHandler = notification.Handler
@@ -57,8 +61,10 @@ type handlers struct {
 	*bookingRuleHandler
 	*commentHandler
 	*communityHandler
+	*contactHandler
 	*costHandler
 	*groupHandler
+	*guideHandler
 	*healthHandler
 	*inviteHandler
 	*moderationHandler
@@ -86,11 +92,13 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	properties := property.NewService(db)
 	bookingNotifications := bookingnotification.NewService(db, clock)
 	bookings := booking.NewService(db, clock, cost.Pricer{}, bookingrule.Checker{}, bookingNotifications)
+	guides := guide.NewService(db, settings.PublicURL)
 	albums := album.NewService(db)
 	accounts := account.NewService(db, clock, groups, bookings)
 	posts := board.NewService(db)
 	reports := moderation.NewService(db)
-	uploads := media.NewService(db, clock, mediaFiles, albums, accounts, posts, reports)
+	uploads := media.NewService(db, clock, mediaFiles, albums, guides, accounts, posts, reports)
+	guideRoutes := guide.NewHandler(guides, mediaFiles)
 	mediaHandler := media.NewHandler(uploads)
 	turnNotifications := turnnotification.NewService(db, clock)
 	notifications := notification.NewService(db, clock, notification.Options{
@@ -119,8 +127,10 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			bookingrule.NewHandler(bookingrule.NewService(db), clock),
 			comment.NewHandler(comment.NewService(db)),
 			community.NewHandler(community.NewService(db, clock, settings.AppURL)),
+			contact.NewHandler(contact.NewService(db, clock)),
 			cost.NewHandler(cost.NewService(db)),
 			group.NewHandler(groups),
+			guideRoutes,
 			&healthHandler{db: db, hub: hub},
 			invite.NewHandler(invites),
 			moderation.NewHandler(reports),
@@ -132,6 +142,8 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			{http.MethodGet, "/ws", realtime.NewHandler(hub, groups).OpenEventStream},
 			{http.MethodPost, "/media", mediaHandler.UploadMedia},
 			{http.MethodGet, "/media/:key", mediaHandler.GetMedia},
+			{http.MethodGet, "/guest/:publicToken", guideRoutes.GetGuestPage},
+			{http.MethodGet, "/guest/:publicToken/photos/:key", guideRoutes.GetGuestPhoto},
 		},
 		jobs: []job{
 			{"delete expired sign-in rows", "@hourly", sessions.DeleteExpiredRows},

@@ -38,7 +38,9 @@ const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
   'comment.created': CONTENT_QUERIES,
   'comment.updated': [...CONTENT_QUERIES, 'listReports'],
   'community.updated': [...POST_QUERIES, 'getCommunity'],
+  'contact.updated': ['listContacts', 'listVisits'],
   'group.updated': ['listGroups'],
+  'guide.updated': ['listGuides', 'getGuestLink'],
   'ledger.updated': [...LEDGER_QUERIES, 'getPaymentInfo'],
   'member.updated': [
     ...CONTENT_QUERIES,

@@ -1,0 +1,2 @@
+DROP TABLE guide_steps, guides;
+DROP TYPE guide_kind;
