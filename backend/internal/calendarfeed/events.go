@@ -3,6 +3,7 @@ package calendarfeed
 import (
 	"context"
 	"strings"
+	"time"
 	"unicode"
 
 	"cloud.google.com/go/civil"
@@ -14,10 +15,16 @@ import (
 	"kinstay/internal/group"
 )
 
-// namedBooking is a booking with the name of its property.
-type namedBooking struct {
-	booking.Booking
-	PropertyName string
+// bookingRow is smaller than booking.Booking, because a feed scans a group's whole history.
+type bookingRow struct {
+	ID              uuid.UUID
+	CheckIn         civil.Date
+	CheckOut        civil.Date
+	Note            string
+	Version         int
+	UpdatedAt       time.Time
+	UserDisplayName string
+	PropertyName    string
 }
 
 // ListRecentEvents returns the events of groupID from a year ago on.
@@ -39,14 +46,14 @@ func (s *Service) queryBookings(ctx context.Context, groupID uuid.UUID) *gorm.DB
 }
 
 func listEvents(query *gorm.DB) ([]Event, error) {
-	var bookings []namedBooking
+	var bookings []bookingRow
 	if err := query.Find(&bookings).Error; err != nil {
 		return nil, err
 	}
 	return lo.Map(bookings, toEvent), nil
 }
 
-func toEvent(source namedBooking, _ int) Event {
+func toEvent(source bookingRow, _ int) Event {
 	return Event{
 		BookingID:   source.ID,
 		Title:       removeControlCharacters(source.UserDisplayName + " at " + source.PropertyName),

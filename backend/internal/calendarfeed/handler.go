@@ -2,7 +2,6 @@ package calendarfeed
 
 import (
 	"context"
-	"strings"
 
 	"github.com/samber/lo"
 
@@ -37,7 +36,10 @@ func (h *Handler) ListCalendarEvents(ctx context.Context, request api.ListCalend
 
 func (h *Handler) DownloadCalendarFeed(ctx context.Context, request api.DownloadCalendarFeedRequestObject) (api.DownloadCalendarFeedResponseObject, error) {
 	body, err := h.service.RenderFeed(ctx, request.Secret)
-	return api.DownloadCalendarFeed200TextCalendarCharsetUTF8Response{Body: strings.NewReader(body), ContentLength: int64(len(body))}, err
+	if err != nil {
+		return nil, err
+	}
+	return api.DownloadCalendarFeed200TextCalendarCharsetUTF8Response{Body: body, ContentLength: int64(body.Len())}, nil
 }
 
 func toAPIEvent(event Event, _ int) api.CalendarEvent {

@@ -1,7 +1,9 @@
 package calendarfeed
 
 import (
+	"bytes"
 	"context"
+	"slices"
 	"time"
 
 	ics "github.com/arran4/golang-ical"
@@ -11,28 +13,33 @@ import (
 	"kinstay/internal/group"
 )
 
-// refreshInterval is the polling interval suggested to calendar apps, as an iCalendar duration.
-const refreshInterval = "PT1H"
+const (
+	// refreshInterval is the polling interval suggested to calendar apps, as an iCalendar duration.
+	refreshInterval = "PT1H"
+	// eventPropertyCount is the capacity that addEvent reserves, to avoid reallocation.
+	eventPropertyCount = 8
+)
 
 // RenderFeed returns the iCalendar text of the feed with secret, while its user is a member.
-func (s *Service) RenderFeed(ctx context.Context, secret string) (string, error) {
+func (s *Service) RenderFeed(ctx context.Context, secret string) (*bytes.Buffer, error) {
 	feed, err := database.RequireRow(ctx, gorm.G[CalendarFeed](s.db).Preload("Group", nil).Where("secret = ?", secret))
 	if err != nil {
-		return "", err
+		return nil, err
 	}
 	if _, err := group.RequireMembership(ctx, s.db, feed.UserID, feed.GroupID); err != nil {
-		return "", err
+		return nil, err
 	}
 	events, err := listEvents(s.queryBookings(ctx, feed.GroupID))
 	if err != nil {
-		return "", err
+		return nil, err
 	}
 
 	calendar := newCalendar(removeControlCharacters(feed.Group.Name))
 	for _, event := range events {
 		addEvent(calendar, event, s.appURL+"/bookings/"+event.BookingID.String()+"?groupId="+feed.GroupID.String())
 	}
-	return calendar.Serialize(ics.WithNewLineWindows), nil
+	var body bytes.Buffer
+	return &body, calendar.SerializeTo(&body, ics.WithNewLineWindows)
 }
 
 func newCalendar(name string) *ics.Calendar {
@@ -52,6 +59,7 @@ func newCalendar(name string) *ics.Calendar {
 
 func addEvent(calendar *ics.Calendar, event Event, bookingURL string) {
 	component := calendar.AddEvent(event.BookingID.String())
+	component.Properties = slices.Grow(component.Properties, eventPropertyCount)
 	component.SetDtStampTime(event.UpdatedAt)
 	component.SetSequence(event.Sequence)
 	component.SetAllDayStartAt(event.StartDate.In(time.UTC))
