@@ -48,5 +48,6 @@ CREATE TABLE notification_deliveries (
 );
 CREATE INDEX ON notification_deliveries (channel, due_at, id);
 
--- Finds tomorrow's check-ins across every property.
-CREATE INDEX bookings_check_in_idx ON bookings (check_in);
+-- Finds tomorrow's check-ins across every property. A hash index serves only equality, so the planner
+-- cannot choose it for one group's date range.
+CREATE INDEX bookings_check_in_idx ON bookings USING hash (check_in);

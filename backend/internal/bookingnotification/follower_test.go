@@ -49,6 +49,19 @@ func TestUnfollowedPropertySendsNothing(t *testing.T) {
 	require.Empty(t, group.Admin.ListPushTitles())
 }
 
+func TestBlockedMembersBookingSendsNothing(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	group.Admin.BlockUser(group.Member)
+	group.CreateBooking(group.Member, "2027-07-03", "2027-07-07")
+	cancelBooking(group.Member, group.CreateBooking(group.Member, "2027-08-03", "2027-08-07"))
+
+	group.Server.RunJobs()
+
+	require.Empty(t, group.Admin.ListPushTitles())
+	require.Empty(t, group.Admin.ListNotificationSubjects())
+}
+
 func TestFollowerIsToldOfACancellation(t *testing.T) {
 	t.Parallel()
 	group, booking := startWithBooking(t)

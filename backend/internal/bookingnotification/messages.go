@@ -71,12 +71,13 @@ func (c resolvedChange) buildFreedNightsMessage() notification.Message {
 	dates := lo.Map(c.freedNights, func(nights booking.NightRange, _ int) string { return formatDates(nights) })
 	firstNight := c.freedNights[0].Start
 	return notification.Message{
-		GroupID:     c.previous.property.GroupID,
-		UserIDs:     c.previous.followerIDs,
-		Title:       fmt.Sprintf("%s is free again %s", c.previous.property.Name, strings.Join(dates, " and ")),
-		Body:        fmt.Sprintf("%s’s stay is %s.", c.previous.owner.DisplayName, action),
-		Path:        fmt.Sprintf("/calendar?month=%d-%02d", firstNight.Year, firstNight.Month),
-		ButtonLabel: "Open the calendar",
+		GroupID:       c.previous.property.GroupID,
+		UserIDs:       c.previous.followerIDs,
+		SubjectUserID: c.previous.owner.ID,
+		Title:         fmt.Sprintf("%s is free again %s", c.previous.property.Name, strings.Join(dates, " and ")),
+		Body:          fmt.Sprintf("%s’s stay is %s.", c.previous.owner.DisplayName, action),
+		Path:          fmt.Sprintf("/calendar?month=%d-%02d", firstNight.Year, firstNight.Month),
+		ButtonLabel:   "Open the calendar",
 	}
 }
 
@@ -94,7 +95,10 @@ func (c resolvedChange) isAnnouncementStale() bool {
 }
 
 func (c resolvedChange) buildMessage(subject *revision, userIDs ...uuid.UUID) notification.Message {
-	return buildBookingMessage(subject.property.GroupID, c.bookingID, subject.nights, userIDs...)
+	message := buildBookingMessage(subject.property.GroupID, c.bookingID, subject.nights, userIDs...)
+	// Not the actor: an owner who has blocked an admin must still learn that their booking changed.
+	message.SubjectUserID = subject.owner.ID
+	return message
 }
 
 // buildBookingMessage returns an untitled message that states nights and links to the booking.

@@ -46,6 +46,17 @@ func TestOwnerIsToldOfACancellationAtAnUnfollowedProperty(t *testing.T) {
 	require.Equal(t, []string{cancelledTitle}, group.Member.ListPushTitles())
 }
 
+func TestOwnerIsToldOfACancellationByABlockedAdmin(t *testing.T) {
+	t.Parallel()
+	group, booking := startWithBooking(t)
+	group.Member.BlockUser(group.Admin)
+	cancelBooking(group.Admin, booking)
+
+	group.Server.RunJobs()
+
+	require.Equal(t, []string{cancelledTitle}, group.Member.ListPushTitles())
+}
+
 func TestOwnerIsToldOnTheNewBookingChannels(t *testing.T) {
 	t.Parallel()
 	group, booking := startWithBooking(t)

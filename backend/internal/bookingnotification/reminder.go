@@ -36,6 +36,8 @@ func (s *Service) EnqueueReminders(ctx context.Context) error {
 			Select("id, user_id, check_in").
 			Where("status = ? AND check_in = ?", booking.StatusConfirmed, checkIn).
 			Where("property_id IN (SELECT id FROM properties WHERE timezone IN ?)", timezones).
+			// Two instances that insert the same keys in different orders would deadlock.
+			Order("id").
 			Find(ctx)
 		if err != nil {
 			return err

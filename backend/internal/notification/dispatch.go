@@ -9,8 +9,12 @@ import (
 	"kinstay/internal/database"
 )
 
-// resolveRetryDelay postpones a notification whose Resolver failed, so that later ones proceed.
-const resolveRetryDelay = time.Minute
+const (
+	// insertBatchSize keeps an INSERT under PostgreSQL's limit of 65,535 parameters.
+	insertBatchSize = 1000
+	// resolveRetryDelay postpones a notification whose Resolver failed, so that later ones proceed.
+	resolveRetryDelay = time.Minute
+)
 
 // DispatchNotifications creates the deliveries of every due notification.
 func (s *Service) DispatchNotifications(ctx context.Context) error {

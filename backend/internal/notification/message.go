@@ -14,6 +14,8 @@ type Message struct {
 	// GroupID is the group that the link selects. A user who is not its active member is skipped.
 	GroupID uuid.UUID
 	UserIDs []uuid.UUID
+	// SubjectUserID, when set, is the person whom the text is about. A user who blocked them is skipped.
+	SubjectUserID uuid.UUID
 
 	// Title is the push title, and the email's subject and heading.
 	Title string

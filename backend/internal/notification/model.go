@@ -58,12 +58,10 @@ type Device struct {
 
 // outboxRow is a stored Notification. It outlives its deliveries to keep its DeduplicationKey taken.
 type outboxRow struct {
-	ID               int64
-	Event            Event
-	DeduplicationKey string
-	ActorID          *uuid.UUID
-	Payload          json.RawMessage `gorm:"serializer:json"`
-	CreatedAt        time.Time
+	ID      int64
+	Event   Event
+	ActorID *uuid.UUID
+	Payload json.RawMessage `gorm:"serializer:json"`
 	// DueAt is nil once the row has been dispatched.
 	DueAt *time.Time
 }

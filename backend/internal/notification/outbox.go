@@ -7,49 +7,42 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"kinstay/internal/database"
 )
 
-const (
-	// insertBatchSize keeps an INSERT under PostgreSQL's limit of 65,535 parameters.
-	insertBatchSize = 1000
-	// retentionPeriod is how long a deduplication key stays taken.
-	retentionPeriod = 30 * 24 * time.Hour
-)
+// retentionPeriod is how long a deduplication key stays taken.
+const retentionPeriod = 30 * 24 * time.Hour
 
 // Notification records that something happened. The Resolver of its Event decides who is told.
 type Notification struct {
-	Event Event
+	Event Event `json:"event"`
 	// DeduplicationKey identifies the occurrence within Event. Enqueue ignores a repeated key.
-	DeduplicationKey string
+	DeduplicationKey string `json:"deduplication_key"`
 	// ActorID is the user who caused it and is therefore never told, or uuid.Nil.
-	ActorID uuid.UUID
+	ActorID uuid.UUID `json:"actor_id,omitzero"`
 	// Payload is stored as JSON and passed to the Resolver.
-	Payload any
+	Payload any `json:"payload"`
 }
 
 // Enqueue adds notifications to the outbox in one statement. They are due when tx commits.
 func Enqueue(ctx context.Context, tx *gorm.DB, notifications ...Notification) error {
-	rows := make([]outboxRow, len(notifications))
-	for index, notification := range notifications {
-		payload, err := json.Marshal(notification.Payload)
-		if err != nil {
-			return fmt.Errorf("encode %s payload: %w", notification.Event, err)
-		}
-		rows[index] = outboxRow{
-			Event:            notification.Event,
-			DeduplicationKey: notification.DeduplicationKey,
-			ActorID:          lo.EmptyableToPtr(notification.ActorID),
-			Payload:          payload,
-			// The zero time is due at once, even for an instance whose clock is behind this one's.
-			DueAt: &time.Time{},
-		}
+	if len(notifications) == 0 {
+		return nil
 	}
-	return gorm.G[outboxRow](tx, clause.OnConflict{DoNothing: true}).CreateInBatches(ctx, &rows, insertBatchSize)
+	encoded, err := json.Marshal(notifications)
+	if err != nil {
+		return fmt.Errorf("encode notifications: %w", err)
+	}
+	// The zero time is due at once, even for an instance whose clock is behind this one's.
+	return gorm.G[any](tx).Exec(ctx, `
+		INSERT INTO notifications (event, deduplication_key, actor_id, payload, created_at, due_at)
+		SELECT event, deduplication_key, actor_id, payload, ?, ?
+		FROM jsonb_populate_recordset(NULL::notifications, ?)
+		ON CONFLICT DO NOTHING`,
+		tx.NowFunc(), time.Time{}, string(encoded),
+	)
 }
 
 // DeleteExpiredRows deletes the fully delivered notifications that are older than retentionPeriod.

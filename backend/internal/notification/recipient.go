@@ -65,8 +65,9 @@ func listMembers(ctx context.Context, db *gorm.DB, event Event, message Message)
 		JOIN users ON users.id = memberships.user_id
 		JOIN groups ON groups.id = memberships.group_id
 		LEFT JOIN notification_preferences preference ON preference.user_id = users.id AND preference.event = ?
-		WHERE memberships.group_id = ? AND memberships.user_id = ANY (?) AND memberships.status = ?`,
-		defaults.Email, defaults.Push, event, message.GroupID, database.UUIDArray(message.UserIDs), group.StatusActive,
+		WHERE memberships.group_id = ? AND memberships.user_id = ANY (?) AND memberships.status = ?
+			AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = users.id AND blocked_id = ?)`,
+		defaults.Email, defaults.Push, event, message.GroupID, database.UUIDArray(message.UserIDs), group.StatusActive, message.SubjectUserID,
 	).Find(ctx)
 }
 

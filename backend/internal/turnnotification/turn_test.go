@@ -154,7 +154,7 @@ func TestSavingTheRuleAgainDoesNotRepeatTheAnnouncement(t *testing.T) {
 func TestArchivedPropertyAnnouncesNoTurn(t *testing.T) {
 	t.Parallel()
 	group, _ := startWithTurn(t)
-	group.PutArchived(group.Admin, true).RequireStatus(http.StatusOK)
+	group.PutArchived(group.Admin, true).RequireStatus(http.StatusNoContent)
 
 	group.Server.RunJobsAt(windowStart)
 
