@@ -4,12 +4,11 @@ import { useEffect, useRef, useState } from 'react';
 import { getErrorMessage } from '@/services/api/errors';
 import { PhotoDecodeError } from '@/services/media/compressPhoto';
 import { pickDevicePhotos } from '@/services/media/devicePhotos';
-import type { PickedPhoto } from '@/services/media/types';
+import type { PickedPhoto, PickResult } from '@/services/media/types';
 import { uploadPhoto } from '@/services/media/uploadPhoto';
-import { formatCount } from '@/utils/formatCount';
 
 /** A photo that is queued, being sent or has failed. */
-export type PendingUpload = {
+type PendingUpload = {
   id: string;
   photo: PickedPhoto;
   /** From 0 to 1. */
@@ -19,7 +18,15 @@ export type PendingUpload = {
   storageKey?: string;
 };
 
-export type UploadedPhoto = { storageKey: string; takenAt?: string };
+type UploadedPhoto = { storageKey: string; takenAt?: string };
+
+/** What kept photos of the last selection from being queued or decoded. */
+export type SelectionProblems = {
+  pickerFailure?: PickResult['failure'];
+  /** The limit, when the selection was larger. */
+  exceededLimit?: number;
+  unreadableFileNames?: string[];
+};
 
 export type PhotoUploads = ReturnType<typeof usePhotoUploads>;
 
@@ -29,8 +36,7 @@ export type PhotoUploads = ReturnType<typeof usePhotoUploads>;
  */
 export function usePhotoUploads(onUploaded: (photo: UploadedPhoto) => unknown) {
   const [pendingUploads, setPendingUploads] = useState<PendingUpload[]>([]);
-  const [skipMessages, setSkipMessages] = useState<string[]>([]);
-  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const [problems, setProblems] = useState<SelectionProblems>({});
   const [abortControllers] = useState(() => new Map<string, AbortController>());
   const queueRef = useRef(Promise.resolve());
   const onUploadedRef = useRef(onUploaded);
@@ -66,7 +72,10 @@ export function usePhotoUploads(onUploaded: (photo: UploadedPhoto) => unknown) {
     } catch (error) {
       if (error instanceof PhotoDecodeError) {
         removeUpload(id);
-        setSkipMessages((messages) => [...messages, describeUnreadablePhoto(photo)]);
+        setProblems((current) => ({
+          ...current,
+          unreadableFileNames: [...(current.unreadableFileNames ?? []), photo.fileName],
+        }));
       } else {
         updateUpload(id, { errorMessage: getErrorMessage(error) });
       }
@@ -83,9 +92,11 @@ export function usePhotoUploads(onUploaded: (photo: UploadedPhoto) => unknown) {
   }
 
   async function pickPhotos(maxCount: number) {
-    const { photos, isPermissionDenied } = await pickDevicePhotos(maxCount);
-    setIsPermissionDenied(isPermissionDenied);
-    setSkipMessages(photos.length > maxCount ? [describeExcess(photos.length, maxCount)] : []);
+    const { photos, failure } = await pickDevicePhotos(maxCount);
+    setProblems({
+      pickerFailure: failure,
+      exceededLimit: photos.length > maxCount ? maxCount : undefined,
+    });
 
     const added = photos
       .slice(0, maxCount)
@@ -96,20 +107,10 @@ export function usePhotoUploads(onUploaded: (photo: UploadedPhoto) => unknown) {
 
   return {
     pendingUploads,
-    /** Why photos of the last selection were left out. */
-    skipMessages,
-    isPermissionDenied,
+    problems,
     pickPhotos,
     retryUpload: enqueueUpload,
     removeUpload,
-    clearSkipMessages: () => setSkipMessages([]),
+    clearProblems: () => setProblems({}),
   };
-}
-
-function describeUnreadablePhoto({ fileName }: PickedPhoto) {
-  return `${fileName} can’t be opened as a photo here. Try a JPEG or PNG.`;
-}
-
-function describeExcess(selectedCount: number, maxCount: number) {
-  return `You chose ${selectedCount}, but only ${formatCount(maxCount, 'photo')} could be added this time.`;
 }

@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PhotoUploads } from '@/hooks/usePhotoUploads';
-import { photoColors, spacing } from '@/theme';
+import { photoColors, SchemeOverrideContext, spacing } from '@/theme';
 
 import { RemovableTile } from './RemovableTile';
 
@@ -21,27 +21,29 @@ export function PendingUploadTiles({ uploads }: { uploads: PhotoUploads }) {
         onRemove={() => uploads.removeUpload(upload.id)}
       >
         <Image source={uri} alt="" style={StyleSheet.absoluteFill} />
-        {upload.errorMessage ? (
-          <Touchable
-            aria-label={`Retry ${fileName}`}
-            onPress={() => uploads.retryUpload(upload)}
-            style={styles.scrim}
-          >
-            <Icon name="refresh" size={22} color={photoColors.onScrim} />
-            <Text bold variant="caption" color={photoColors.onScrim}>
-              Retry
-            </Text>
-          </Touchable>
-        ) : (
-          <View style={styles.scrim}>
-            <ProgressBar
-              label={`Uploading ${fileName}`}
-              value={upload.progress}
-              max={1}
-              style={styles.progress}
-            />
-          </View>
-        )}
+        <SchemeOverrideContext value="dark">
+          {upload.errorMessage ? (
+            <Touchable
+              aria-label={`Retry ${fileName}`}
+              onPress={() => uploads.retryUpload(upload)}
+              style={styles.scrim}
+            >
+              <Icon name="refresh" size={22} />
+              <Text bold variant="caption">
+                Retry
+              </Text>
+            </Touchable>
+          ) : (
+            <View style={styles.scrim}>
+              <ProgressBar
+                label={`Uploading ${fileName}`}
+                value={upload.progress}
+                max={1}
+                style={styles.progress}
+              />
+            </View>
+          )}
+        </SchemeOverrideContext>
       </RemovableTile>
     );
   });

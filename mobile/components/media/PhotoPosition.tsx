@@ -36,14 +36,7 @@ export function PhotoPosition({
         disabled={!canMoveBy(-1)}
         onPress={() => moveBy(-1)}
       />
-      <Text
-        bold
-        variant="label"
-        aria-live="polite"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
-        style={styles.text}
-      >
+      <Text bold variant="label" aria-live="polite" maxFontSizeMultiplier={1.2} style={styles.text}>
         {index + 1} of {totalCount}
       </Text>
       <IconButton
@@ -59,6 +52,6 @@ export function PhotoPosition({
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
-  text: { flexShrink: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { fontVariant: ['tabular-nums'] },
 });

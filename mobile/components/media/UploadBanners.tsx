@@ -1,14 +1,17 @@
 import { Banner } from '@/components/ui/Banner';
-import type { PhotoUploads } from '@/hooks/usePhotoUploads';
+import type { PhotoUploads, SelectionProblems } from '@/hooks/usePhotoUploads';
 import { openSettingsAction } from '@/services/systemSettings';
 import { formatCount } from '@/utils/formatCount';
+
+const MAX_LISTED_FILE_NAMES = 4;
 
 /** Explains a denied permission, photos that were left out, and failed uploads. */
 export function UploadBanners({ uploads }: { uploads: PhotoUploads }) {
   const failedUploads = uploads.pendingUploads.filter(({ errorMessage }) => errorMessage);
+  const skippedMessage = describeSkippedPhotos(uploads.problems);
   return (
     <>
-      {uploads.isPermissionDenied && (
+      {uploads.problems.pickerFailure === 'permissionDenied' && (
         <Banner
           tone="warning"
           title="Kinstay can’t see your photos"
@@ -16,12 +19,12 @@ export function UploadBanners({ uploads }: { uploads: PhotoUploads }) {
           action={openSettingsAction}
         />
       )}
-      {uploads.skipMessages.length > 0 && (
+      {skippedMessage !== '' && (
         <Banner
           tone="warning"
           title="Not everything was added"
-          message={uploads.skipMessages.join('\n')}
-          action={{ label: 'OK', onPress: uploads.clearSkipMessages }}
+          message={skippedMessage}
+          action={{ label: 'OK', onPress: uploads.clearProblems }}
         />
       )}
       {failedUploads.length > 0 && (
@@ -38,4 +41,26 @@ export function UploadBanners({ uploads }: { uploads: PhotoUploads }) {
       )}
     </>
   );
+}
+
+function describeSkippedPhotos({
+  pickerFailure,
+  exceededLimit,
+  unreadableFileNames,
+}: SelectionProblems) {
+  return [
+    pickerFailure === 'loadFailed' &&
+      'Your phone couldn’t load those photos. If they are in the cloud, check your connection.',
+    exceededLimit && `Only ${formatCount(exceededLimit, 'photo')} could be added this time.`,
+    unreadableFileNames &&
+      `${listFileNames(unreadableFileNames)} can’t be opened here. Try a JPEG or PNG photo.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function listFileNames(fileNames: string[]) {
+  const listedNames = fileNames.slice(0, MAX_LISTED_FILE_NAMES).join(', ');
+  const otherCount = fileNames.length - MAX_LISTED_FILE_NAMES;
+  return otherCount > 0 ? `${listedNames} and ${otherCount} more` : listedNames;
 }

@@ -1,7 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import { ConfirmWithPreviewButton } from '@/components/ui/ConfirmWithPreviewButton';
 import { showToast } from '@/components/ui/Toast';
 import { useDeleteAccount, usePreviewAccountDeletion } from '@/hooks/useCurrentUser';
 import type { AccountDeletionPreview } from '@/services/api/generated';
+import { spacing } from '@/theme';
 import { formatCount } from '@/utils/formatCount';
 
 /** Deletes the signed-in user's account after naming what goes with it. */
@@ -15,14 +18,16 @@ export function DeleteAccountButton() {
   }
 
   return (
-    <ConfirmWithPreviewButton
-      label="Delete account"
-      preview={preview}
-      title="Delete your account?"
-      getMessage={describeDeletion}
-      confirmLabel="Delete for good"
-      onConfirm={handleConfirm}
-    />
+    <View style={styles.section}>
+      <ConfirmWithPreviewButton
+        label="Delete account"
+        preview={preview}
+        title="Delete your account?"
+        getMessage={describeDeletion}
+        confirmLabel="Delete for good"
+        onConfirm={handleConfirm}
+      />
+    </View>
   );
 }
 
@@ -39,3 +44,7 @@ function describeDeletion({ cancelledBookingCount, deletedGroupNames }: AccountD
     .filter(Boolean)
     .join('\n\n');
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md, marginTop: 'auto', paddingTop: spacing.xl },
+});

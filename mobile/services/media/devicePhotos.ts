@@ -3,28 +3,36 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { parseExifDateTime } from '@/utils/exif';
 
-import type { ImageSize, PickResult } from './types';
+import type { ImageSize, PickedPhoto, PickResult } from './types';
 
 /** Opens the photo library. A cancelled picker returns no photos. */
 export async function pickDevicePhotos(maxCount: number): Promise<PickResult> {
   const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
-  if (!granted) return { photos: [], isPermissionDenied: true };
+  if (!granted) return { photos: [], failure: 'permissionDenied' };
 
-  const { assets } = await ImagePicker.launchImageLibraryAsync({
-    mediaTypes: ['images'],
-    allowsMultipleSelection: maxCount > 1,
-    selectionLimit: maxCount,
-    orderedSelection: true,
-    exif: true,
-  });
-  const photos = (assets ?? []).map(({ uri, fileName, mimeType, fileSize, exif }, index) => ({
-    uri,
-    fileName: fileName ?? `Photo ${index + 1}`,
-    mimeType,
-    fileSize,
-    takenAt: parseExifDateTime(exif?.DateTimeOriginal),
-  }));
-  return { photos, isPermissionDenied: false };
+  try {
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+      exif: true,
+    });
+    return { photos: assets?.map(toPickedPhoto) ?? [] };
+  } catch {
+    // The picker rejects when it cannot download a photo that is stored only in the cloud.
+    return { photos: [], failure: 'loadFailed' };
+  }
+}
+
+function toPickedPhoto(asset: ImagePicker.ImagePickerAsset, index: number): PickedPhoto {
+  return {
+    uri: asset.uri,
+    fileName: asset.fileName ?? `Photo ${index + 1}`,
+    mimeType: asset.mimeType,
+    fileSize: asset.fileSize,
+    takenAt: parseExifDateTime(asset.exif?.DateTimeOriginal),
+  };
 }
 
 /** Returns the upright size of an image. The picker's own size is 0 when the system omits it. */

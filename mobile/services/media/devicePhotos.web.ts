@@ -20,7 +20,7 @@ export function pickDevicePhotos(maxCount: number): Promise<PickResult> {
         fileSize: file.size,
       }));
       input.remove();
-      resolve({ photos, isPermissionDenied: false });
+      resolve({ photos });
     }
     input.addEventListener('change', resolveSelection);
     input.addEventListener('cancel', resolveSelection);

@@ -8,6 +8,6 @@ export type PickedPhoto = {
   takenAt?: string;
 };
 
-export type PickResult = { photos: PickedPhoto[]; isPermissionDenied: boolean };
+export type PickResult = { photos: PickedPhoto[]; failure?: 'permissionDenied' | 'loadFailed' };
 
 export type ImageSize = { width: number; height: number };

@@ -12,13 +12,15 @@ const mockLibrary = {
   saveImage: jest.fn<void, [ImageSize & { format: string }]>(),
 };
 
+const mockLaunchPicker = jest.fn(async (_options: unknown) =>
+  mockLibrary.assets.length > 0
+    ? { canceled: false, assets: mockLibrary.assets }
+    : { canceled: true, assets: null },
+);
+
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: mockLibrary.isPermissionGranted }),
-  launchImageLibraryAsync: jest.fn(async () =>
-    mockLibrary.assets.length > 0
-      ? { canceled: false, assets: mockLibrary.assets }
-      : { canceled: true, assets: null },
-  ),
+  launchImageLibraryAsync: (options: unknown) => mockLaunchPicker(options),
 }));
 
 jest.mock('expo-image-manipulator', () => ({
@@ -53,6 +55,8 @@ beforeEach(() => {
 
 /** Records the size and format of each compressed photo. */
 export const saveImage = mockLibrary.saveImage;
+
+export const launchPicker = mockLaunchPicker;
 
 export function denyPhotoPermission(): void {
   mockLibrary.isPermissionGranted = false;

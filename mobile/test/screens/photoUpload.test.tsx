@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildPhoto } from '@/test/builders/album';
 import {
   denyPhotoPermission,
+  launchPicker,
   mockUploads,
   saveImage,
   setPickedPhotos,
@@ -129,7 +130,7 @@ test('only 20 photos of a larger selection are uploaded', async () => {
 
   await addPhotos(...Array.from({ length: 21 }, (_, index) => ({ fileName: `${index}.jpg` })));
 
-  expect(await screen.findByText(/^You chose 21, but only 20 photos/)).toBeOnTheScreen();
+  expect(await screen.findByText('Only 20 photos could be added this time.')).toBeOnTheScreen();
   expect(screen.getAllByRole('progressbar', { name: /^Uploading/ })).toHaveLength(20);
 });
 
@@ -152,4 +153,26 @@ test('a denied permission is explained, with a link to settings', async () => {
 
   expect(screen.getByText('Kinstay can’t see your photos')).toBeOnTheScreen();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a picker that cannot load the chosen photos is explained', async () => {
+  await openAlbum();
+  launchPicker.mockRejectedValueOnce(new Error('Failed to read picked image'));
+
+  await pressButton('Add photos');
+
+  expect(await screen.findByText(/^Your phone couldn’t load those photos/)).toBeOnTheScreen();
+});
+
+test('a photo that is removed while it waits is not sent', async () => {
+  const { uploadMedia, addPhoto } = await openAlbum();
+  let finishFirstPhoto = () => {};
+  addPhoto.mockReturnValueOnce(new Promise<void>((resolve) => (finishFirstPhoto = resolve)));
+  await addPhotos({ fileName: 'dock.jpg' }, { fileName: 'sauna.jpg' });
+
+  await pressButton('Remove sauna.jpg');
+  await act(async () => finishFirstPhoto());
+
+  await waitFor(() => expect(screen.queryByLabelText(/^Uploading/)).not.toBeOnTheScreen());
+  expect(uploadMedia).toHaveBeenCalledTimes(1);
 });
