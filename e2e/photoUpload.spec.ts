@@ -83,8 +83,7 @@ test('files that the browser cannot decode are named, and the others upload', as
   ]);
 
   await expect(getThumbnails(page)).toHaveCount(1);
-  await expect(getVisibleText(page, 'IMG_0042.HEIC can’t be opened')).toBeVisible();
-  await expect(getVisibleText(page, 'notes.jpg can’t be opened')).toBeVisible();
+  await expect(getVisibleText(page, 'IMG_0042.HEIC, notes.jpg can’t be opened')).toBeVisible();
 });
 
 test('a new avatar appears in a relative’s open member list', async ({ openApp }) => {

@@ -217,10 +217,7 @@ paths:
       operationId: listPhotos
       summary: List the photos of an album that the caller can see, most recently added first.
       parameters:
-        - name: cursor
-          in: query
-          description: The `nextCursor` of the previous page.
-          schema: {type: string}
+        - $ref: '#/components/parameters/PageCursor'
       responses:
         '200':
           description: One page of photos.
@@ -2051,7 +2048,7 @@ components:
           $ref: '#/components/schemas/LocalDateTime'
     Photo:
       type: object
-      required: [id, albumId, uploaderId, uploaderDisplayName, storageKey, width, height, createdAt]
+      required: [id, albumId, uploaderId, uploaderDisplayName, storageKey, width, height, createdAt, reactions, commentCount]
       properties:
         id:
           $ref: '#/components/schemas/Id'
@@ -2072,6 +2069,12 @@ components:
         createdAt:
           type: string
           format: date-time
+        reactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReactionCount'
+        commentCount:
+          type: integer
     PhotoPage:
       type: object
       required: [items]

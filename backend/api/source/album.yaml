@@ -68,10 +68,7 @@ paths:
       operationId: listPhotos
       summary: List the photos of an album that the caller can see, most recently added first.
       parameters:
-        - name: cursor
-          in: query
-          description: The `nextCursor` of the previous page.
-          schema: { type: string }
+        - $ref: '#/components/parameters/PageCursor'
       responses:
         '200':
           description: One page of photos.
@@ -146,7 +143,19 @@ components:
         takenAt: { $ref: '#/components/schemas/LocalDateTime' }
     Photo:
       type: object
-      required: [id, albumId, uploaderId, uploaderDisplayName, storageKey, width, height, createdAt]
+      required:
+        [
+          id,
+          albumId,
+          uploaderId,
+          uploaderDisplayName,
+          storageKey,
+          width,
+          height,
+          createdAt,
+          reactions,
+          commentCount,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         albumId: { $ref: '#/components/schemas/Id' }
@@ -157,6 +166,8 @@ components:
         height: { type: integer }
         takenAt: { $ref: '#/components/schemas/LocalDateTime' }
         createdAt: { type: string, format: date-time }
+        reactions: { type: array, items: { $ref: '#/components/schemas/ReactionCount' } }
+        commentCount: { type: integer }
     PhotoPage:
       type: object
       required: [items]

@@ -7,19 +7,18 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"kinstay/internal/content"
 	"kinstay/internal/database"
 	"kinstay/internal/group"
 )
 
 // CanReadUpload implements media.AccessChecker.
 func (s *Service) CanReadUpload(ctx context.Context, userID, storageKey uuid.UUID) (bool, error) {
-	photoCount, err := gorm.G[Photo](s.db).
-		Where("storage_key = ? AND ?", storageKey, buildVisibilityCondition(userID)).
-		Where(`EXISTS (
-			SELECT FROM albums JOIN memberships USING (group_id)
-			WHERE albums.id = photos.album_id AND user_id = ? AND status = ?)`, userID, group.StatusActive).
-		Count(ctx, "*")
-	return photoCount > 0, err
+	photo, err := database.FindRow(ctx, gorm.G[Photo](s.db).Select("id").Where("storage_key = ?", storageKey))
+	if err != nil || photo == nil {
+		return false, err
+	}
+	return content.CanSee(ctx, s.db, userID, content.NewTarget(content.TypePhoto, photo.ID))
 }
 
 // requireAlbum returns an album and the membership of callerID in its group.

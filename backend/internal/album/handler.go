@@ -64,7 +64,7 @@ func (h *Handler) ListPhotos(ctx context.Context, request api.ListPhotosRequestO
 	if err != nil {
 		return nil, err
 	}
-	items := lo.Map(page.Photos, func(photo Photo, _ int) api.Photo { return toAPIPhoto(photo) })
+	items := lo.Map(page.Rows, func(photo Photo, _ int) api.Photo { return toAPIPhoto(photo) })
 	return api.ListPhotos200JSONResponse{Items: items, NextCursor: lo.EmptyableToPtr(page.NextCursor)}, nil
 }
 
@@ -125,6 +125,8 @@ func toAPIPhoto(photo Photo) api.Photo {
 		Width:               photo.Width,
 		Height:              photo.Height,
 		CreatedAt:           photo.CreatedAt.UTC(),
+		Reactions:           photo.Reactions,
+		CommentCount:        photo.CommentCount,
 	}
 	if photo.TakenAt != nil {
 		result.TakenAt = new(cameraTimezone.FormatLocalDateTime(*photo.TakenAt))

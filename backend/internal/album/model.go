@@ -5,6 +5,9 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+
+	"kinstay/internal/api"
+	"kinstay/internal/database"
 )
 
 // Album is a titled set of photos, filed under a year.
@@ -39,8 +42,10 @@ type Photo struct {
 	// Hidden is set when an admin removes the photo after a report.
 	Hidden    bool
 	CreatedAt time.Time
-	SortOrder int64 `gorm:"->"`
+	database.Ordered
 
-	// UploaderDisplayName is read from the users table.
-	UploaderDisplayName string `gorm:"->"`
+	// The remaining fields are set by queryVisiblePhotos.
+	UploaderDisplayName string              `gorm:"->"`
+	Reactions           []api.ReactionCount `gorm:"->;serializer:json"`
+	CommentCount        int                 `gorm:"->"`
 }

@@ -2,7 +2,6 @@ package album
 
 import (
 	"context"
-	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,30 +15,12 @@ import (
 
 const pageSize = 60
 
-// PhotoPage is part of an album. NextCursor is empty on the last page.
-type PhotoPage struct {
-	Photos     []Photo
-	NextCursor string
-}
-
 // ListPhotos returns the page of an album that follows cursor, most recently added first.
-func (s *Service) ListPhotos(ctx context.Context, callerID, albumID uuid.UUID, cursor string) (PhotoPage, error) {
+func (s *Service) ListPhotos(ctx context.Context, callerID, albumID uuid.UUID, cursor string) (database.Page[Photo], error) {
 	if _, _, err := requireAlbum(ctx, s.db, callerID, albumID); err != nil {
-		return PhotoPage{}, err
+		return database.Page[Photo]{}, err
 	}
-	query := queryVisiblePhotos(s.db, callerID).Where("album_id = ?", albumID)
-	if cursor != "" {
-		lastSortOrder, err := strconv.ParseInt(cursor, 10, 64)
-		if err != nil {
-			return PhotoPage{}, apperror.InvalidField("cursor", "This page of photos doesn’t exist.")
-		}
-		query = query.Where("sort_order < ?", lastSortOrder)
-	}
-	photos, err := query.Order("sort_order DESC").Limit(pageSize + 1).Find(ctx)
-	if err != nil || len(photos) <= pageSize {
-		return PhotoPage{Photos: photos}, err
-	}
-	return PhotoPage{Photos: photos[:pageSize], NextCursor: strconv.FormatInt(photos[pageSize-1].SortOrder, 10)}, nil
+	return database.FindPage(ctx, queryVisiblePhotos(s.db, callerID).Where("album_id = ?", albumID), database.NewestFirst, cursor, pageSize)
 }
 
 // GetPhoto returns one photo.

@@ -23,6 +23,7 @@ func TestAPhotoHasItsUploaderDimensionsAndCameraTime(t *testing.T) {
 	expected := api.Photo{
 		ID: created.ID, AlbumID: album.ID, UploaderID: group.Member.ID, UploaderDisplayName: "Per Lindqvist",
 		StorageKey: input.StorageKey, Width: 80, Height: 60, TakenAt: input.TakenAt, CreatedAt: testutil.StartTime,
+		Reactions: []api.ReactionCount{},
 	}
 	assert.Equal(t, []api.Photo{expected}, group.Admin.ListPhotos(album))
 }

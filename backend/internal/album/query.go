@@ -3,9 +3,11 @@ package album
 import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
+	"kinstay/internal/comment"
+	"kinstay/internal/content"
 	"kinstay/internal/group"
+	"kinstay/internal/reaction"
 )
 
 const summaryColumns = `albums.*,
@@ -18,20 +20,21 @@ const summaryColumns = `albums.*,
 // querySummaries selects albums as viewer sees them.
 func querySummaries(db *gorm.DB, viewer group.Membership) gorm.CreateInterface[Summary] {
 	return gorm.G[Summary](db).Table("albums").Select(summaryColumns, map[string]any{
-		"isVisible": buildVisibilityCondition(viewer.UserID),
+		"isVisible": content.BuildModerationFilter(content.TypePhoto, viewer.UserID),
 		"isAdmin":   viewer.HasRole(group.RoleAdmin),
 		"viewerID":  viewer.UserID,
 	})
 }
 
-// queryVisiblePhotos selects photos with UploaderDisplayName. It does not check membership.
+// queryVisiblePhotos selects photos with their details, as viewerID sees them. It does not check
+// membership.
 func queryVisiblePhotos(db *gorm.DB, viewerID uuid.UUID) gorm.ChainInterface[Photo] {
 	return gorm.G[Photo](db).
-		Select("*, (SELECT display_name FROM users WHERE users.id = photos.uploader_id) AS uploader_display_name").
-		Where(buildVisibilityCondition(viewerID))
-}
-
-// buildVisibilityCondition matches the photos that viewerID may be shown.
-func buildVisibilityCondition(viewerID uuid.UUID) clause.Expression {
-	return gorm.Expr("NOT photos.hidden")
+		Select(
+			`*, ? AS reactions, ? AS comment_count,
+			(SELECT display_name FROM users WHERE users.id = photos.uploader_id) AS uploader_display_name`,
+			reaction.BuildCountsColumn(content.TypePhoto, viewerID),
+			comment.BuildCountColumn(content.TypePhoto, viewerID),
+		).
+		Where(content.BuildModerationFilter(content.TypePhoto, viewerID))
 }

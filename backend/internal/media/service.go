@@ -12,8 +12,9 @@ import (
 	"kinstay/internal/database"
 )
 
-// maxConcurrentConversions bounds memory: a photo takes up to about 70 MB while it is decoded.
-const maxConcurrentConversions = 3
+// maxConcurrentConversions bounds memory: a photo takes up to about 80 MB while it is decoded, and
+// the heap grows to twice that between collections.
+const maxConcurrentConversions = 2
 
 // AccessChecker is implemented by each feature that attaches uploads.
 type AccessChecker interface {

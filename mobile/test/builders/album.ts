@@ -26,6 +26,8 @@ export function buildPhoto(number: number, overrides: Partial<Photo> = {}): Phot
     width: 2048,
     height: 1536,
     createdAt: '2027-06-28T12:00:00Z',
+    reactions: [],
+    commentCount: 0,
     ...overrides,
   };
 }
