@@ -14,7 +14,9 @@ export function mockDefaultResponses(): void {
   mockApi('listBookings', { items: [] });
   mockApi('listGroups', { items: [buildGroup()] });
   mockApi('listMembers', { items: [buildMember()] });
+  mockApi('listPosts', { items: [] });
   mockApi('listProperties', { items: [buildProperty()] });
   mockApi('listRates', { items: [] });
   mockApi('listReceivedInvites', { items: [] });
+  mockApi('listReports', { items: [] });
 }

@@ -16,12 +16,12 @@ test.each([
   ],
   ['a bare token', ` ${token} `],
 ])('finds the token in %s', (_description, text) => {
-  expect(parseInviteToken(text)).toBe(token);
+  expect(parseInviteToken(text, 'invite')).toBe(token);
 });
 
 test.each(['', 'Lindqvist family', 'https://kinstay.example.com/app/invite/'])(
   'finds no token in %j',
   (text) => {
-    expect(parseInviteToken(text)).toBeUndefined();
+    expect(parseInviteToken(text, 'invite')).toBeUndefined();
   },
 );

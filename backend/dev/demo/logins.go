@@ -13,6 +13,8 @@ var (
 	elin  = Login{"elin@example.com", "Elin Lindqvist", "financial admin"}
 	jonas = Login{"jonas@example.com", "Jonas Lindqvist", "member"}
 	amara = Login{"amara@example.com", "Amara Okoye", "member"}
+	ruth  = Login{"ruth@example.com", "Ruth Hallett", "admin of the neighbouring family"}
+	tom   = Login{"tom@example.com", "Tom Hallett", "member of the neighbouring family"}
 )
 
 // Logins lists the accounts that the dev server prints at start.

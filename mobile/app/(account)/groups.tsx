@@ -5,8 +5,8 @@ import { SignedInNote } from '@/components/auth/SignedInNote';
 import { CreateGroupSheet } from '@/components/group/CreateGroupSheet';
 import { GroupList } from '@/components/group/GroupList';
 import { GroupPickerHeader } from '@/components/group/GroupPickerHeader';
-import { JoinGroupSheet } from '@/components/group/JoinGroupSheet';
 import { ReceivedInviteCard } from '@/components/group/ReceivedInviteCard';
+import { PasteInviteSheet } from '@/components/invite/PasteInviteSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
@@ -58,7 +58,11 @@ export default function GroupPickerScreen() {
         <SignedInNote />
       </View>
       <CreateGroupSheet isOpen={openSheet === 'create'} onClose={() => setOpenSheet(null)} />
-      <JoinGroupSheet isOpen={openSheet === 'join'} onClose={() => setOpenSheet(null)} />
+      <PasteInviteSheet
+        route="invite"
+        isOpen={openSheet === 'join'}
+        onClose={() => setOpenSheet(null)}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
+import { Badge } from './Badge';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -12,14 +13,19 @@ type TileCardProps = {
   color?: string;
   title: string;
   subtitle: string;
+  /** Says what needs attention. */
+  badge?: string;
   onPress: () => void;
 };
 
 /** One cell of a `TileGrid`: an icon tile above a title and subtitle. */
-export function TileCard({ icon, color, title, subtitle, onPress }: TileCardProps) {
+export function TileCard({ icon, color, title, subtitle, badge, onPress }: TileCardProps) {
   return (
     <Card onPress={onPress} style={styles.card}>
-      <IconTile icon={icon} color={color} size={48} />
+      <View style={styles.top}>
+        <IconTile icon={icon} color={color} size={48} />
+        {badge ? <Badge tone="danger" label={badge} /> : null}
+      </View>
       <Text bold numberOfLines={3} style={styles.title}>
         {title}
       </Text>
@@ -32,5 +38,12 @@ export function TileCard({ icon, color, title, subtitle, onPress }: TileCardProp
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   title: { marginTop: spacing.md },
 });

@@ -8,6 +8,7 @@ export default function TabsLayout() {
     <Tabs screenOptions={{ header: () => <AppHeader /> }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={createTabOptions('Home', 'home')} />
       <Tabs.Screen name="calendar" options={createTabOptions('Calendar', 'calendar')} />
+      <Tabs.Screen name="board" options={createTabOptions('Board', 'chatbubbles')} />
       <Tabs.Screen name="photos" options={createTabOptions('Photos', 'images')} />
       <Tabs.Screen name="more" options={createTabOptions('More', 'grid')} />
     </Tabs>

@@ -1,3 +1,4 @@
+import { LatestPosts } from '@/components/board/LatestPosts';
 import { TurnOpenBanners } from '@/components/bookingRule/TurnOpenBanners';
 import { Column, Columns } from '@/components/home/Columns';
 import { SetupPrompt } from '@/components/home/SetupPrompt';
@@ -19,6 +20,7 @@ export default function HomeScreen() {
         </Column>
         <Column>
           <UpcomingBookings />
+          <LatestPosts />
         </Column>
       </Columns>
     </Screen>

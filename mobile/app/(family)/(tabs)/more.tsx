@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { ReportsTile } from '@/components/moderation/ReportsTile';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TileCard } from '@/components/ui/TileCard';
@@ -45,6 +46,14 @@ export default function MoreScreen() {
           subtitle={isAdmin(group) ? 'Rename or leave' : 'Switch or leave'}
           onPress={() => router.push('/family')}
         />
+        <TileCard
+          icon="trail-sign"
+          color={colors.accentGreen}
+          title="Community"
+          subtitle="Nearby families"
+          onPress={() => router.push('/community')}
+        />
+        {isAdmin(group) && <ReportsTile />}
       </TileGrid>
       <SectionHeader title="Your account" />
       <TileGrid>
@@ -68,6 +77,13 @@ export default function MoreScreen() {
           title="Subscribe"
           subtitle="Your own calendar"
           onPress={() => router.push('/subscribe')}
+        />
+        <TileCard
+          icon="ban"
+          color={colors.accentPink}
+          title="Blocked people"
+          subtitle="See and unblock"
+          onPress={() => router.push('/blocked-people')}
         />
         <TileCard
           icon="settings"

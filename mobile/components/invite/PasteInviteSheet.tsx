@@ -3,26 +3,30 @@ import { useForm } from 'react-hook-form';
 
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { parseInviteToken } from '@/utils/inviteLink';
+import { parseInviteToken, type InviteRoute } from '@/utils/inviteLink';
 
-function validateLink(text: string) {
-  return (
-    parseInviteToken(text) !== undefined ||
-    'That isn’t a Kinstay invite link. Copy the whole link and paste it here.'
-  );
-}
+const TITLES = { invite: 'Join a family', community: 'Join a community' };
+
+type PasteInviteSheetProps = { route: InviteRoute; isOpen: boolean; onClose: () => void };
 
 /** Takes a pasted invite link and opens its preview. */
-export function JoinGroupSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
+export function PasteInviteSheet({ route, isOpen, onClose }: PasteInviteSheetProps) {
   const form = useForm({ defaultValues: { link: '' } });
+
+  function validateLink(text: string) {
+    return (
+      parseInviteToken(text, route) !== undefined ||
+      `That isn’t a Kinstay ${route} link. Copy the whole link and paste it here.`
+    );
+  }
 
   return (
     <FormSheet
       isOpen={isOpen}
-      title="Join a family"
+      title={TITLES[route]}
       form={form}
       submitLabel="Open invite"
-      onSubmit={async ({ link }) => router.push(`/invite/${parseInviteToken(link)}`)}
+      onSubmit={async ({ link }) => router.push(`/${route}/${parseInviteToken(link, route)}`)}
       onClose={onClose}
     >
       <FormTextField
