@@ -12,6 +12,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock(
+  '@react-native-community/datetimepicker',
+  () => jest.requireActual('./fakes/dateTimePicker').fakeDateTimePickerModule,
+);
+jest.mock(
   '@react-native-community/netinfo',
   () => jest.requireActual('./fakes/netInfo').fakeNetInfo,
 );
