@@ -72,3 +72,16 @@ test('Share downloads the photo in a browser', async ({ viewer }) => {
 
   expect(download.suggestedFilename()).toMatch(/^kinstay-\w+\.jpg$/);
 });
+
+test('a swipe reaches a photo that was added after the viewer opened', async ({ openApp }) => {
+  const { admin, album } = await createGroupWithAlbum();
+  const photo = await addPhoto(album, admin, createPng('dock.png').buffer);
+  const page = await openApp(`/photos/${photo.id}`, { session: admin });
+  await expect(getFirstImage(page)).toBeVisible();
+  await addPhoto(album, admin, createPng('sauna.png').buffer);
+  await expect(getVisibleText(page, '2 of 2')).toBeVisible();
+
+  await dragFingers(page, { startX: 60, endX: 380 });
+
+  await expect(getVisibleText(page, '1 of 2')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { getErrorMessage } from '@/services/api/errors';
 import { PhotoDecodeError } from '@/services/media/compressPhoto';
 import { pickDevicePhotos } from '@/services/media/devicePhotos';
@@ -39,11 +40,7 @@ export function usePhotoUploads(onUploaded: (photo: UploadedPhoto) => unknown) {
   const [problems, setProblems] = useState<SelectionProblems>({});
   const [abortControllers] = useState(() => new Map<string, AbortController>());
   const queueRef = useRef(Promise.resolve());
-  const onUploadedRef = useRef(onUploaded);
-
-  useEffect(() => {
-    onUploadedRef.current = onUploaded;
-  });
+  const handleUploaded = useLatestCallback(onUploaded);
 
   useEffect(() => {
     return () => abortControllers.forEach((controller) => controller.abort());
@@ -67,7 +64,7 @@ export function usePhotoUploads(onUploaded: (photo: UploadedPhoto) => unknown) {
     try {
       const uploadedKey = storageKey ?? (await uploadPhoto(photo, { signal, onProgress }));
       updateUpload(id, { storageKey: uploadedKey, progress: 1 });
-      await onUploadedRef.current({ storageKey: uploadedKey, takenAt: photo.takenAt });
+      await handleUploaded({ storageKey: uploadedKey, takenAt: photo.takenAt });
       removeUpload(id);
     } catch (error) {
       if (error instanceof PhotoDecodeError) {

@@ -6,6 +6,7 @@ import {
   getPhotoOptions,
   listPhotosInfiniteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
+import { flattenPages, getNextCursor } from '@/services/query/paging';
 import { ALBUM_QUERIES } from '@/services/realtime/invalidations';
 
 /** Lists the loaded pages of an album's photos, most recently added first. */
@@ -14,8 +15,8 @@ export function usePhotos(albumId: string) {
   return useInfiniteQuery({
     ...listPhotosInfiniteOptions({ path }),
     initialPageParam: { path },
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    getNextPageParam: getNextCursor,
+    select: flattenPages,
   });
 }
 

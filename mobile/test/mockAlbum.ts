@@ -9,5 +9,5 @@ export function mockAlbum(photos: Photo[] = [], overrides: Partial<Album> = {}):
   mockApi('listAlbums', { items: [album] });
   mockApi('getAlbum', album);
   mockApi('listPhotos', { items: photos });
-  mockApi('getPhoto', ({ path }) => photos.find(({ id }) => id === path.photoId));
+  mockApi('getPhoto', ({ path }) => photos.filter(({ id }) => id === path.photoId)[0]);
 }

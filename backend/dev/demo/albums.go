@@ -2,6 +2,7 @@ package demo
 
 import (
 	"net/http"
+	"slices"
 	"time"
 
 	"kinstay/dev/demo/landscape"
@@ -44,12 +45,23 @@ var demoAlbums = []demoAlbum{
 }
 
 func (s *seeder) seedAlbums() {
+	defer s.clock.SetNow(s.now)
+	s.clock.SetNow(s.now.AddDate(0, 0, -3))
+	var photoPaths []string
 	for _, album := range demoAlbums {
-		s.createAlbum(album)
+		photoPaths = append(photoPaths, s.createAlbum(album)...)
 	}
+
+	slices.Reverse(photoPaths)
+	sunsetPath, cabinPath := photoPaths[0], photoPaths[3]
+	s.addReactions(sunsetPath, map[api.Emoji][]Login{api.EmojiHeart: {maja, per, amara}, api.EmojiSurprised: {jonas}})
+	s.createThread(sunsetPath, []demoComment{{amara, "That sky! Who is out sailing so late?"}, {elin, "Jonas. He missed dessert for it."}})
+	s.addReactions(cabinPath, map[api.Emoji][]Login{api.EmojiThumbsUp: {per, jonas}})
+	s.createThread(cabinPath, []demoComment{{per, "The new paint held up well."}})
 }
 
-func (s *seeder) createAlbum(album demoAlbum) {
+// createAlbum returns the path under which each of the album's photos takes reactions and comments.
+func (s *seeder) createAlbum(album demoAlbum) (photoPaths []string) {
 	year := s.today.Year - album.yearsEarlier
 	if album.month >= s.today.Month {
 		year--
@@ -61,8 +73,11 @@ func (s *seeder) createAlbum(album demoAlbum) {
 	for _, batch := range album.batches {
 		for _, storageKey := range s.uploadPictures(batch.uploader, batch.scenes...) {
 			takenAt = takenAt.Add(7 * time.Hour)
-			photo := api.PhotoInput{StorageKey: storageKey, TakenAt: new(takenAt.Format("2006-01-02T15:04"))}
-			s.sendJSON(batch.uploader, http.MethodPost, "/albums/"+created.ID.String()+"/photos", photo, nil)
+			input := api.PhotoInput{StorageKey: storageKey, TakenAt: new(takenAt.Format("2006-01-02T15:04"))}
+			var photo api.Photo
+			s.sendJSON(batch.uploader, http.MethodPost, "/albums/"+created.ID.String()+"/photos", input, &photo)
+			photoPaths = append(photoPaths, "/content/photo/"+photo.ID.String())
 		}
 	}
+	return photoPaths
 }

@@ -105,16 +105,20 @@ func (s *seeder) createPost(groupID api.ID, post demoPost) {
 	s.sendJSON(post.author, http.MethodPost, fmt.Sprintf("/groups/%s/posts", groupID), creation, nil)
 
 	targetPath := "/content/post/" + creation.ID.String()
-	for emoji, logins := range post.reactions {
-		for _, login := range logins {
-			s.sendJSON(login, http.MethodPut, targetPath+"/reactions/"+url.PathEscape(string(emoji)), nil, nil)
-		}
-	}
+	s.addReactions(targetPath, post.reactions)
 	for _, thread := range post.threads {
 		s.createThread(targetPath, thread)
 	}
 	if post.reportReason != "" {
 		s.sendJSON(jonas, http.MethodPost, targetPath+"/reports", api.ReportInput{Reason: post.reportReason}, nil)
+	}
+}
+
+func (s *seeder) addReactions(targetPath string, reactions map[api.Emoji][]Login) {
+	for emoji, logins := range reactions {
+		for _, login := range logins {
+			s.sendJSON(login, http.MethodPut, targetPath+"/reactions/"+url.PathEscape(string(emoji)), nil, nil)
+		}
 	}
 }
 

@@ -1,5 +1,7 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ReactionBar } from '@/components/content/ReactionBar';
 import { MemberAvatar } from '@/components/member/MemberAvatar';
 import { Text } from '@/components/ui/Text';
 import type { Photo } from '@/services/api/generated';
@@ -7,8 +9,8 @@ import { centeredColumn, spacing } from '@/theme';
 import { toDeviceDate } from '@/utils/dates';
 import { formatDate } from '@/utils/formatDate';
 
-/** Who added a photo, and when it was taken or added. */
-export function PhotoCaption({ photo }: { photo: Photo }) {
+/** Who added a photo, its date and its reactions, which `children` follow. */
+export function PhotoCaption({ photo, children }: { photo: Photo; children?: ReactNode }) {
   const date = formatDate(photo.takenAt ?? toDeviceDate(photo.createdAt), { withYear: true });
   return (
     <View style={styles.caption}>
@@ -23,12 +25,25 @@ export function PhotoCaption({ photo }: { photo: Photo }) {
           </Text>
         </View>
       </View>
+      <ReactionBar
+        key={photo.id}
+        target={{ targetType: 'photo', targetId: photo.id }}
+        reactions={photo.reactions}
+      >
+        {children}
+      </ReactionBar>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { ...centeredColumn, gap: spacing.sm, padding: spacing.lg },
+  caption: {
+    ...centeredColumn,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   uploader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -1,20 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { MediaImage } from '@/components/media/MediaImage';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { usePhotos } from '@/hooks/usePhotos';
 import { useRefetchActiveQueries } from '@/hooks/useRefetchActiveQueries';
-import type { Album, Photo } from '@/services/api/generated';
+import type { Album } from '@/services/api/generated';
+import { loadNextPage } from '@/services/query/paging';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/formatCount';
+
+import { PhotoTile } from './PhotoTile';
 
 /** An album's thumbnails. The next page loads as the end comes near. */
 export function PhotoGrid({ album }: { album: Album }) {
@@ -22,17 +22,8 @@ export function PhotoGrid({ album }: { album: Album }) {
   const refreshControl = useRefreshControl(useRefetchActiveQueries());
   const columnCount = useIsWideLayout() ? 4 : 3;
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   const footer = query.hasNextPage ? (
-    <Button
-      variant="link"
-      label="Show more photos"
-      isLoading={query.isFetching}
-      onPress={loadNextPage}
-    />
+    <NextPageButton query={query} label="Show more photos" />
   ) : (
     <Text variant="label" tone="muted" style={styles.summary}>
       {formatCount(album.photoCount, 'photo')} · {album.year}
@@ -57,7 +48,7 @@ export function PhotoGrid({ album }: { album: Album }) {
             // The default would keep a newly added photo above the visible area.
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
-            onEndReached={loadNextPage}
+            onEndReached={() => loadNextPage(query)}
             onEndReachedThreshold={2}
             ListFooterComponent={footer}
           />
@@ -67,20 +58,6 @@ export function PhotoGrid({ album }: { album: Album }) {
   );
 }
 
-function PhotoTile({ photo, index }: { photo: Photo; index: number }) {
-  return (
-    <Touchable
-      aria-label={`Photo ${index + 1}, by ${photo.uploaderDisplayName}`}
-      onPress={() => router.push(`/albums/${photo.albumId}/${photo.id}`)}
-      style={styles.tile}
-    >
-      <MediaImage storageKey={photo.storageKey} style={styles.image} />
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
-  tile: { padding: 1 },
-  image: { aspectRatio: 1 },
   summary: { padding: spacing.lg, textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { CommentsButton } from '@/components/comment/CommentsButton';
 import { Byline } from '@/components/content/Byline';
 import { ContentMenu } from '@/components/content/ContentMenu';
 import { LinkedText } from '@/components/content/LinkedText';
@@ -8,14 +9,10 @@ import { PhotoCollage } from '@/components/content/PhotoCollage';
 import { ReactionBar } from '@/components/content/ReactionBar';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDeletePost } from '@/hooks/usePosts';
 import type { Post } from '@/services/api/generated';
-import { sizes, spacing } from '@/theme';
-import { formatCount } from '@/utils/formatCount';
+import { spacing } from '@/theme';
 
 const PREVIEW_LINE_COUNT = 10;
 
@@ -66,12 +63,7 @@ export function PostCard({ post, variant, onRemoved }: PostCardProps) {
       <PhotoCollage storageKeys={post.photoKeys} />
       <ReactionBar target={target} reactions={post.reactions}>
         {variant === 'feed' && (
-          <Touchable onPress={openPost} style={styles.commentsButton}>
-            <Icon name="chatbubble-outline" size={16} tone="muted" />
-            <Text variant="label" tone="muted">
-              {post.commentCount > 0 ? formatCount(post.commentCount, 'comment') : 'Comment'}
-            </Text>
-          </Touchable>
+          <CommentsButton commentCount={post.commentCount} onPress={openPost} />
         )}
       </ReactionBar>
     </Card>
@@ -81,10 +73,4 @@ export function PostCard({ post, variant, onRemoved }: PostCardProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10, marginRight: -spacing.md },
-  commentsButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: sizes.touchTarget,
-  },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/Field';
@@ -31,10 +31,19 @@ export function PhotoField({
   ...fieldProps
 }: PhotoFieldProps) {
   const { colors } = useTheme();
-  const uploads = usePhotoUploads(({ storageKey }) => onChange([...value, storageKey]));
+  // Two uploads can finish before `value` has been rendered with the first.
+  const latestValueRef = useRef(value);
+  const uploads = usePhotoUploads(({ storageKey }) => {
+    latestValueRef.current = [...latestValueRef.current, storageKey];
+    onChange(latestValueRef.current);
+  });
   const hasPendingUploads = uploads.pendingUploads.length > 0;
   const remainingCount = maxCount - value.length - uploads.pendingUploads.length;
   const reportPending = useEffectEvent(onPendingChange);
+
+  useEffect(() => {
+    latestValueRef.current = value;
+  }, [value]);
 
   useEffect(() => {
     if (!hasPendingUploads) return;

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Gallery, type GalleryRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import type { ImageSize } from '@/services/media/types';
 import { spacing } from '@/theme';
 
@@ -23,6 +24,8 @@ export function PhotoPager({ storageKeys, index, onIndexChange, onClose }: Photo
   const galleryRef = useRef<GalleryRefType>(null);
   const windowSize = useWindowDimensions();
   const [containerSize, setContainerSize] = useState<ImageSize>(windowSize);
+  // The gallery keeps the callback from its first render.
+  const handleIndexChange = useLatestCallback(onIndexChange);
 
   useEffect(() => galleryRef.current?.setIndex(index), [index]);
 
@@ -52,7 +55,7 @@ export function PhotoPager({ storageKeys, index, onIndexChange, onClose }: Photo
         windowSize={RENDERED_PHOTO_COUNT}
         maxScale={MAX_ZOOM}
         gap={spacing.lg}
-        onIndexChange={onIndexChange}
+        onIndexChange={handleIndexChange}
         onSwipe={handleSwipe}
       />
     </View>

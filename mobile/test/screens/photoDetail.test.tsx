@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { shareFile } from '@/services/shareFile';
 import { buildPhoto } from '@/test/builders/album';
-import { pressButton } from '@/test/interactions';
+import { buildGroup } from '@/test/builders/group';
+import { pressButton, pressControl } from '@/test/interactions';
 import { mockAlbum } from '@/test/mockAlbum';
 import { mockApi } from '@/test/mockApi';
 import { goOffline } from '@/test/network';
@@ -61,7 +62,7 @@ test('deleting a photo shows the next one', async () => {
   const deletePhoto = mockApi('deletePhoto', () => mockAlbum([persPhoto]));
   await renderApp('/albums/album-1/photo-1');
 
-  await pressButton('Photo options');
+  await pressButton('Options for Maja Berg’s photo');
   await pressButton('Delete photo');
   await pressButton('Delete');
 
@@ -81,7 +82,7 @@ test('the viewer closes when the album has no photo left', async () => {
 
 test('Share hands the full-size file to the share sheet', async () => {
   const content = Uint8Array.of(0xff, 0xd8);
-  mockApi('getMedia', undefined).mockReturnValue(content.buffer);
+  mockApi('getMedia', new Blob()).mockReturnValue(content.buffer);
   await renderApp('/albums/album-1/photo-1');
 
   await pressButton('Share photo');
@@ -103,4 +104,38 @@ test('sharing offline needs a connection', async () => {
   await pressButton('Share photo');
 
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('a member can report but not delete a relative’s photo', async () => {
+  mockApi('listGroups', { items: [buildGroup({ roles: [] })] });
+  await renderApp('/albums/album-1/photo-2');
+
+  await pressButton('Options for Per Lindqvist’s photo');
+
+  expect(await screen.findByText('Report photo')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete photo')).not.toBeOnTheScreen();
+});
+
+test('a reaction counts at once', async () => {
+  mockAlbum([buildPhoto(1, { reactions: [{ emoji: '👍', count: 2, hasReacted: false }] })]);
+  mockApi('addReaction', () => new Promise(() => {}));
+  await renderApp('/albums/album-1/photo-1');
+
+  await pressControl('checkbox', /, 2$/);
+
+  expect(await screen.findByText('👍 3')).toBeOnTheScreen();
+});
+
+test('the comment count opens the comments on the photo', async () => {
+  mockAlbum([buildPhoto(1, { commentCount: 2 })]);
+  const listComments = mockApi('listComments', { items: [] });
+  await renderApp('/albums/album-1/photo-1');
+
+  await pressButton('2 comments');
+
+  await waitFor(() =>
+    expect(listComments).toHaveBeenCalledWith({
+      path: { targetType: 'photo', targetId: 'photo-1' },
+    }),
+  );
 });

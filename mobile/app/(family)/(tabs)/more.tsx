@@ -61,7 +61,7 @@ export default function MoreScreen() {
           icon="person"
           color={colors.accentTeal}
           title="Profile"
-          subtitle="Name and sign-out"
+          subtitle="Name and photo"
           onPress={() => router.push('/profile')}
         />
         <TileCard

@@ -1,9 +1,10 @@
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 
 import { PhotoCaption } from '@/components/album/PhotoCaption';
 import { PhotoMenu } from '@/components/album/PhotoMenu';
 import { useSelectedPhoto } from '@/components/album/useSelectedPhoto';
+import { CommentsButton } from '@/components/comment/CommentsButton';
 import { ViewerLayout } from '@/components/media/ViewerLayout';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { showToast } from '@/components/ui/Toast';
@@ -36,7 +37,12 @@ export default function PhotoDetailScreen() {
           // The key closes an open dialog if its photo goes, so that it cannot act on the next one.
           menu={<PhotoMenu key={photo.id} photo={photo} />}
         >
-          <PhotoCaption photo={photo} />
+          <PhotoCaption photo={photo}>
+            <CommentsButton
+              commentCount={photo.commentCount}
+              onPress={() => router.push(`/photos/${photo.id}/comments`)}
+            />
+          </PhotoCaption>
         </ViewerLayout>
       )}
     </QueryScreen>
