@@ -42,8 +42,11 @@ func TestOneOfTwoAdminsRemainsWhenBothDeleteTheirAccountsAtOnce(t *testing.T) {
 
 func TestASoleMembersGroupIsDeletedWithEverythingInIt(t *testing.T) {
 	t.Parallel()
-	group := testutil.StartGroup(t)
+	group, _ := testutil.StartLinkedGroups(t)
 	group.Member.AddPhoto(group.CreateAlbum(group.Member))
+	group.CreateCommunityPost(group.Member, "Canoe for sale", group.Member.UploadPhoto())
+	group.CreateGuide(testutil.NewGuideInput("Open the main valve"))
+	group.Member.CreateVisit(group.CreateContact(testutil.NewContactInput()), "2027-02-01")
 	group.CreateBooking(group.Admin, "2027-07-03", "2027-07-07")
 	group.RemoveMember(group.Member)
 

@@ -72,6 +72,33 @@ func TestDeletionCancelsFutureBookingsAndKeepsPastOnesUnderFormerMember(t *testi
 	assert.Equal(t, []api.Booking{expected}, group.ListBookings("2027-01-01", "2027-12-31"))
 }
 
+func TestDeletionKeepsLedgerEntriesUnderFormerMember(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	financialAdmin := group.AddMember("Elin Lindqvist", api.RoleFinancialAdmin)
+	financialAdmin.SetRate(group.Property, "100", "USD")
+	expected := group.CreateLedgerEntry(financialAdmin, testutil.NewPaymentInput(group.Member, "250"))
+	expected.UserDisplayName = "Former member"
+
+	deleteAccount(group.Member)
+
+	assert.Equal(t, []api.LedgerEntry{expected}, group.ListLedgerEntries(financialAdmin))
+}
+
+func TestDeletionKeepsThePhotosOfGuides(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	editor := group.AddMember("Elin Lindqvist", api.RolePropertyAdmin)
+	input := testutil.NewGuideInput("Open the main valve")
+	input.Steps[0].PhotoKey = new(editor.UploadPhoto())
+	editor.PostGuide(group.Property, input).RequireStatus(http.StatusCreated)
+
+	deleteAccount(editor)
+	group.Server.RunJobs()
+
+	group.Member.GetMedia(*input.Steps[0].PhotoKey).RequireStatus(http.StatusOK)
+}
+
 func TestDeletionRemovesTheUsersFiles(t *testing.T) {
 	t.Parallel()
 	group := testutil.StartGroup(t)
