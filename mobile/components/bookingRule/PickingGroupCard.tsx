@@ -5,19 +5,16 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
-import { Icon } from '@/components/ui/Icon';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { ReorderHandle } from '@/components/ui/ReorderHandle';
+import { OrderMarker } from '@/components/ui/OrderMarker';
+import { ReorderableCard } from '@/components/ui/ReorderableCard';
 import { TextField } from '@/components/ui/TextField';
-import { Touchable } from '@/components/ui/Touchable';
 import type { Member } from '@/services/api/generated';
 import { spacing } from '@/theme';
 import { formatDateRange } from '@/utils/formatDate';
 import { getShortName } from '@/utils/memberNames';
 import type { PickingGroupDraft } from '@/utils/pickingSchedule';
 
-import { OrderMarker } from './OrderMarker';
 import { getGroupName } from './ruleFormValues';
 
 type PickingGroupCardProps = {
@@ -37,27 +34,17 @@ export function PickingGroupCard({ isExpanded, onToggle, ...fieldsProps }: Picki
   const name = getGroupName(group, index, members);
   const dates = formatDateRange(group.windowStart, group.windowEnd, { withYear: true });
   return (
-    <ListCard>
-      <View style={styles.header}>
-        <Touchable
-          aria-label={`${index + 1}. ${name}, ${dates}`}
-          aria-expanded={isExpanded}
-          onPress={onToggle}
-          style={styles.summary}
-        >
-          <ListRow
-            title={name}
-            subtitle={dates}
-            leading={<OrderMarker content={index + 1} />}
-            trailing={
-              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
-            }
-          />
-        </Touchable>
-        <ReorderHandle label={name} />
-      </View>
-      {isExpanded && <PickingGroupFields {...fieldsProps} />}
-    </ListCard>
+    <ReorderableCard
+      name={name}
+      summary={
+        <ListRow title={name} subtitle={dates} leading={<OrderMarker content={index + 1} />} />
+      }
+      summaryLabel={`${index + 1}. ${name}, ${dates}`}
+      isExpanded={isExpanded}
+      onToggle={onToggle}
+    >
+      <PickingGroupFields {...fieldsProps} />
+    </ReorderableCard>
   );
 }
 
@@ -115,8 +102,6 @@ function PickingGroupFields({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginRight: -spacing.sm },
-  summary: { flex: 1 },
   fields: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

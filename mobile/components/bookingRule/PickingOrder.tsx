@@ -1,6 +1,7 @@
 import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { OrderMarker } from '@/components/ui/OrderMarker';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -12,8 +13,9 @@ import { getShortName } from '@/utils/memberNames';
 import { sumNights } from '@/utils/memberNights';
 
 import { describeTimeZone, formatWindowTime } from './describeRule';
-import { OrderMarker } from './OrderMarker';
 import type { LoadedRule } from './RuleLoader';
+
+const MARKER_TONES = { upcoming: 'primary', open: 'success', closed: 'muted' } as const;
 
 const openBadge = <Badge tone="success" label="Open now" />;
 
@@ -33,7 +35,10 @@ export function PickingOrder({ rule, property, members }: LoadedRule) {
         title={group.memberIds.includes(userId) ? `${group.name} (you)` : group.name}
         subtitle={describeWindow(group, rule.memberNights, today)}
         leading={
-          <OrderMarker status={status} content={status === 'closed' ? 'checkmark' : group.order} />
+          <OrderMarker
+            tone={MARKER_TONES[status]}
+            content={status === 'closed' ? 'checkmark' : group.order}
+          />
         }
         trailing={status === 'open' && openBadge}
       >
@@ -55,7 +60,7 @@ export function PickingOrder({ rule, property, members }: LoadedRule) {
         <ListRow
           title="Open to everyone"
           subtitle={`From ${formatWindowTime(rule.openAllAt, today)}`}
-          leading={<OrderMarker content="people" status={isOpenToAll ? 'open' : 'upcoming'} />}
+          leading={<OrderMarker content="people" tone={isOpenToAll ? 'success' : 'primary'} />}
           trailing={isOpenToAll && openBadge}
         />
       </ListCard>

@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { useDeleteLedgerEntry, useUpdateLedgerEntry } from '@/hooks/useLedger';
 import type { LedgerEntry } from '@/services/api/generated';
 import { formatMoney } from '@/utils/money';
 import { formatAmountInput } from '@/utils/parseAmount';
 
-import { DeleteButton } from './DeleteButton';
 import { EntryFields } from './EntryFields';
 import { type EntryFormValues, toEntryInput } from './entryFormValues';
 
@@ -31,10 +31,11 @@ export function EditEntrySheet({ entry, ...sheetProps }: EditEntrySheetProps) {
       {...sheetProps}
     >
       <EntryFields control={form.control} memberName={userDisplayName} />
-      <DeleteButton
+      <ConfirmButton
         label={`Delete ${type}`}
         title={`Delete this ${type}?`}
         message={`${userDisplayName} will owe ${balanceChange}.`}
+        confirmLabel="Delete"
         onConfirm={() => deleteEntry.mutateAsync({ path }).then(sheetProps.onClose)}
       />
     </FormSheet>

@@ -1,5 +1,6 @@
 import { useController, useForm } from 'react-hook-form';
 
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -8,7 +9,6 @@ import { useCreateExtra, useDeleteExtra, useUpdateExtra } from '@/hooks/useRates
 import type { Extra, ExtraInput, Rate } from '@/services/api/generated';
 import { formatAmountInput, parseAmount } from '@/utils/parseAmount';
 
-import { DeleteButton } from './DeleteButton';
 import { FormAmountField } from './FormAmountField';
 
 const UNIT_OPTIONS = [
@@ -60,10 +60,11 @@ export function ExtraSheet({ rate, extra, ...sheetProps }: ExtraSheetProps) {
         <SegmentedControl options={UNIT_OPTIONS} value={unit.value} onChange={unit.onChange} />
       </Field>
       {extra && (
-        <DeleteButton
+        <ConfirmButton
           label="Delete extra"
           title={`Delete ${extra.name}?`}
           message="It can no longer be added to a stay. Stays that have it keep it."
+          confirmLabel="Delete"
           onConfirm={() =>
             deleteExtra.mutateAsync({ path: { extraId: extra.id } }).then(sheetProps.onClose)
           }

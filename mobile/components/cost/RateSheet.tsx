@@ -1,11 +1,11 @@
 import { useForm, useWatch } from 'react-hook-form';
 
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { useDeleteRate, useSetRate } from '@/hooks/useRates';
 import type { Property, Rate, RateInput } from '@/services/api/generated';
 import { formatAmountInput, parseAmount } from '@/utils/parseAmount';
 
-import { DeleteButton } from './DeleteButton';
 import { FormAmountField } from './FormAmountField';
 import { FormCurrencyField } from './FormCurrencyField';
 
@@ -50,10 +50,11 @@ export function RateSheet({ property, rate, defaultCurrency, ...sheetProps }: Ra
       />
       <FormCurrencyField control={control} name="currency" hint={currencyHint} />
       {rate && (
-        <DeleteButton
+        <ConfirmButton
           label="Delete rate"
           title={`Delete the rate at ${property.name}?`}
           message="Its extras are deleted too, and new stays are free. Booked stays keep their charges."
+          confirmLabel="Delete"
           onConfirm={() => deleteRate.mutateAsync({ path }).then(sheetProps.onClose)}
         />
       )}

@@ -3,8 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { apiUrl } from '@/services/api/apiUrl';
-import { getSessionToken } from '@/stores/session';
+import { createImageSource } from '@/services/media/imageSource';
 
 type ServerImageProps = Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad'> & {
   /** A path, never a URL, so that the session token cannot be sent to another host. */
@@ -16,13 +15,7 @@ type ServerImageProps = Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'on
 /** Fills its parent with an image from our server, requested with the session token. */
 export function ServerImage({ path, fallback, ...imageProps }: ServerImageProps) {
   // On web, expo-image downloads the image again whenever `source` is a new object.
-  const source = useMemo(
-    () => ({
-      uri: `${apiUrl}/${path.replace(/^\//, '')}`,
-      headers: { Authorization: `Bearer ${getSessionToken()}` },
-    }),
-    [path],
-  );
+  const source = useMemo(() => createImageSource(path), [path]);
   // A failed image is requested again when the connection returns.
   const attemptKey = `${path}:${useIsOnline()}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);

@@ -1,24 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import type { PickingGroup } from '@/services/api/generated';
 import { radius, useTheme } from '@/theme';
 
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export const ORDER_MARKER_SIZE = 36;
+
 type OrderMarkerProps = {
-  /** A position in the picking order, or an icon. */
+  /** The row's number, or an icon. */
   content: number | IconName;
-  status?: PickingGroup['windowStatus'];
+  tone?: 'primary' | 'success' | 'muted';
 };
 
-/** The circle at the start of a row in the picking order. */
-export function OrderMarker({ content, status = 'upcoming' }: OrderMarkerProps) {
+/** The circle at the start of a row in a numbered list. */
+export function OrderMarker({ content, tone = 'primary' }: OrderMarkerProps) {
   const { colors } = useTheme();
   const { color, backgroundColor } = {
-    upcoming: { color: colors.primary, backgroundColor: colors.primaryTint },
-    open: { color: colors.onPrimary, backgroundColor: colors.success },
-    closed: { color: colors.textMuted, backgroundColor: colors.background },
-  }[status];
+    primary: { color: colors.primary, backgroundColor: colors.primaryTint },
+    success: { color: colors.onPrimary, backgroundColor: colors.success },
+    muted: { color: colors.textMuted, backgroundColor: colors.background },
+  }[tone];
 
   return (
     <View style={[styles.circle, { backgroundColor }]}>
@@ -35,8 +37,8 @@ export function OrderMarker({ content, status = 'upcoming' }: OrderMarkerProps) 
 
 const styles = StyleSheet.create({
   circle: {
-    width: 36,
-    height: 36,
+    width: ORDER_MARKER_SIZE,
+    height: ORDER_MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
