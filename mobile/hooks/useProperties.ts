@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useCurrentGroup } from '@/hooks/useGroups';
 import {
@@ -9,14 +9,17 @@ import {
   updatePropertyMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 
-/** Lists the properties of the current group, archived ones included. */
-export function useProperties() {
-  const group = useCurrentGroup();
-  return useQuery({
-    ...listPropertiesOptions({ path: { groupId: group.id } }),
+export function createPropertiesQuery(groupId: string) {
+  return queryOptions({
+    ...listPropertiesOptions({ path: { groupId } }),
     select: ({ items }) => items,
     meta: { persist: true },
   });
+}
+
+/** Lists the properties of the current group, archived ones included. */
+export function useProperties() {
+  return useQuery(createPropertiesQuery(useCurrentGroup().id));
 }
 
 export function useCreateProperty() {

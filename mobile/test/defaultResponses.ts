@@ -12,7 +12,9 @@ export function mockDefaultResponses(): void {
   mockApi('getCurrentUser', buildUser());
   mockApi('listBookingRules', { items: [] });
   mockApi('listBookings', { items: [] });
+  mockApi('listContacts', { items: [] });
   mockApi('listGroups', { items: [buildGroup()] });
+  mockApi('listGuides', { items: [] });
   mockApi('listMembers', { items: [buildMember()] });
   mockApi('listPosts', { items: [] });
   mockApi('listProperties', { items: [buildProperty()] });

@@ -62,6 +62,14 @@ export const logoColors = { background: '#0066d6', roof: '#ffffff', accent: '#ff
 /** For what is drawn on or around a photo, which looks the same in both themes. */
 export const photoColors = { background: '#000000', scrim: '#00000099', onScrim: '#ffffff' };
 
+/** For the door sign, which is on paper in both themes. */
+export const printColors = {
+  paper: lightColors.surface,
+  ink: lightColors.text,
+  inkMuted: lightColors.textMuted,
+  accent: lightColors.primary,
+};
+
 export const propertyColors = [
   { value: '#2563eb', valueOnDark: '#60a5fa', label: 'Blue' },
   { value: '#047857', valueOnDark: '#34d399', label: 'Green' },

@@ -4,6 +4,7 @@ export {
   getToneColors,
   logoColors,
   photoColors,
+  printColors,
   propertyColors,
 } from './colors';
 export type { Colors, Tone } from './colors';

@@ -1,5 +1,6 @@
 import { useDeviceCalendarSync } from '@/hooks/useDeviceCalendar';
 import { useFormerGroupCleanup } from '@/hooks/useFormerGroupCleanup';
+import { useOfflinePrefetch } from '@/hooks/useOfflinePrefetch';
 import { useDeviceRegistration, usePushNavigation } from '@/hooks/usePush';
 import { useRealtime } from '@/hooks/useRealtime';
 
@@ -7,6 +8,7 @@ import { useRealtime } from '@/hooks/useRealtime';
 export function SessionEffects() {
   useRealtime();
   useFormerGroupCleanup();
+  useOfflinePrefetch();
   useDeviceRegistration();
   usePushNavigation();
   useDeviceCalendarSync();

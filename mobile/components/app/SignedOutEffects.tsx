@@ -4,10 +4,13 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { deleteAllDeviceCalendars } from '@/services/deviceCalendar';
 import { clearImageCache } from '@/services/media/imageCache';
 import { unregisterPush } from '@/services/push';
+import { clearGuideProgress } from '@/stores/guideProgress';
 
-/** Removes what an ended session left outside the app. A step that fails runs again at launch. */
+/** Removes what an ended session left on the device. A step that fails runs again at launch. */
 export function SignedOutEffects() {
   const isOnline = useIsOnline();
+
+  useEffect(() => clearGuideProgress(), []);
 
   // Revoking a push token needs a connection, so this repeats when one returns.
   useEffect(() => {

@@ -13,18 +13,22 @@ export async function createGroupWithAlbum() {
   return { ...fixture, album };
 }
 
+/** Uploads the image `content` and returns its storage key. */
+export async function uploadImage(uploader: Account, content: Uint8Array): Promise<string> {
+  const files = [new File([new Uint8Array(content)], 'photo')];
+  const { data: uploads } = await api.uploadMedia({ auth: uploader.token, body: { files } });
+  return uploads.items[0].storageKey;
+}
+
 /** Uploads the image `content` and adds it to `album`. */
 export async function addPhoto(
   album: api.Album,
   uploader: Account,
   content: Uint8Array,
 ): Promise<api.Photo> {
-  const auth = uploader.token;
-  const files = [new File([new Uint8Array(content)], 'photo')];
-  const { data: uploads } = await api.uploadMedia({ auth, body: { files } });
-  const { storageKey } = uploads.items[0];
+  const storageKey = await uploadImage(uploader, content);
   const { data: photo } = await api.addPhoto({
-    auth,
+    auth: uploader.token,
     path: { albumId: album.id },
     body: { storageKey },
   });

@@ -10,6 +10,7 @@ export default function TabsLayout() {
       <Tabs.Screen name="calendar" options={createTabOptions('Calendar', 'calendar')} />
       <Tabs.Screen name="board" options={createTabOptions('Board', 'chatbubbles')} />
       <Tabs.Screen name="photos" options={createTabOptions('Photos', 'images')} />
+      <Tabs.Screen name="place" options={createTabOptions('Place', 'key')} />
       <Tabs.Screen name="more" options={createTabOptions('More', 'grid')} />
     </Tabs>
   );

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { showToast } from '@/components/ui/Toast';
+import { useGuides, useUpdateGuide } from '@/hooks/useGuides';
+import { getErrorStatus } from '@/services/api/errors';
+import type { Guide, GuideInput } from '@/services/api/generated';
+import { navigateBack } from '@/utils/navigation';
+
+import { GuideForm } from './GuideForm';
+import { toGuideFormValues } from './guideFormValues';
+import { mergeGuideEdits } from './mergeGuideEdits';
+
+export function EditGuideForm({ guide }: { guide: Guide }) {
+  const { refetch } = useGuides();
+  const updateGuide = useUpdateGuide();
+  // Live updates change `guide`. Saving against this snapshot lets the server detect the conflict.
+  const [baseGuide, setBaseGuide] = useState(guide);
+  const form = useForm({ defaultValues: toGuideFormValues(baseGuide) });
+  const path = { guideId: guide.id };
+
+  async function saveGuide(input: GuideInput) {
+    try {
+      await updateGuide.mutateAsync({ path, body: { ...input, version: baseGuide.version } });
+      showToast('Guide saved');
+      navigateBack(`/guides/${guide.id}`);
+    } catch (error) {
+      if (getErrorStatus(error) !== 409) throw error;
+      const { data: guides } = await refetch({ throwOnError: true });
+      const latestGuide = guides?.find(({ id }) => id === guide.id);
+      if (!latestGuide) throw error;
+      mergeIntoForm(latestGuide);
+    }
+  }
+
+  function mergeIntoForm(latestGuide: Guide) {
+    const mergedValues = mergeGuideEdits({
+      base: toGuideFormValues(baseGuide),
+      local: form.getValues(),
+      remote: toGuideFormValues(latestGuide),
+    });
+    form.reset(mergedValues, { keepDefaultValues: true });
+    form.setError('root', { message: describeConflict(baseGuide, latestGuide) });
+    setBaseGuide(latestGuide);
+  }
+
+  return (
+    <GuideForm
+      title="Edit guide"
+      form={form}
+      fallbackHref={`/guides/${guide.id}`}
+      onSave={saveGuide}
+    />
+  );
+}
+
+function describeConflict(baseGuide: Guide, { title }: Guide): string {
+  const change = title === baseGuide.title ? 'changed this guide' : `renamed this guide “${title}”`;
+  return `Not saved yet: someone ${change} while you were editing. Their changes are now combined with yours. Check the steps and save again.`;
+}
