@@ -22,6 +22,7 @@ require (
 	github.com/jonboulle/clockwork v0.5.0
 	github.com/kovidgoyal/imaging v1.9.0
 	github.com/lib/pq v1.12.3
+	github.com/nathan-osman/go-sunrise v1.1.0
 	github.com/oapi-codegen/runtime v1.9.1
 	github.com/peterldowns/pgtestdb v0.1.1
 	github.com/peterldowns/pgtestdb/migrators/golangmigrator v0.1.1

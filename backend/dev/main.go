@@ -48,7 +48,7 @@ func runDevServer() error {
 		return fmt.Errorf("seed demo data: %w", err)
 	}
 
-	services := fakes.NewServices(os.Stdout)
+	services := fakes.NewServices(clock, os.Stdout)
 	app, err := server.New(settings, services.BuildDependencies(db, clock, os.Stderr))
 	if err != nil {
 		return err

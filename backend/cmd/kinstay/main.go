@@ -18,6 +18,7 @@ import (
 	"kinstay/internal/mail"
 	"kinstay/internal/notification"
 	"kinstay/internal/server"
+	"kinstay/internal/weather"
 )
 
 func main() {
@@ -56,12 +57,17 @@ func runServer(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
+	forecastSource, err := weather.NewHTTPSource(os.Getenv("FORECAST_URL"), weather.SourceTimeout)
+	if err != nil {
+		return err
+	}
 	app, err := server.New(settings, server.Dependencies{
-		DB:         db,
-		Clock:      clock,
-		Logger:     logger,
-		Mailer:     mailer,
-		PushSender: pushSender,
+		DB:             db,
+		Clock:          clock,
+		Logger:         logger,
+		Mailer:         mailer,
+		PushSender:     pushSender,
+		ForecastSource: forecastSource,
 	})
 	if err != nil {
 		return err

@@ -51,8 +51,9 @@ func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB,
 		if err != nil || userCount > 0 {
 			return err
 		}
-		clock, services := fakes.NewOffsetClock(), fakes.NewServices(io.Discard)
+		clock := fakes.NewOffsetClock()
 		clock.SetNow(now)
+		services := fakes.NewServices(clock, io.Discard)
 		app, err := server.New(settings, services.BuildDependencies(tx, clock, os.Stderr))
 		if err != nil {
 			return err

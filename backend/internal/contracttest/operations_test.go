@@ -61,6 +61,7 @@ var requestBuilders = lo.Assign(
 	guideRequestBuilders,
 	notificationRequestBuilders,
 	propertyRequestBuilders,
+	weatherRequestBuilders,
 )
 
 // requestBuilder creates in group whatever an operation needs, and returns a request that succeeds

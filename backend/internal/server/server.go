@@ -17,6 +17,7 @@ import (
 	"kinstay/internal/mail"
 	"kinstay/internal/notification"
 	"kinstay/internal/realtime"
+	"kinstay/internal/weather"
 )
 
 const (
@@ -29,10 +30,11 @@ const (
 
 // Dependencies holds what an entry point hands to the server.
 type Dependencies struct {
-	DB     *gorm.DB
-	Clock  clockwork.Clock
-	Logger *slog.Logger
-	Mailer mail.Mailer
+	DB             *gorm.DB
+	Clock          clockwork.Clock
+	Logger         *slog.Logger
+	Mailer         mail.Mailer
+	ForecastSource weather.ForecastSource
 	// PushSender is nil when push is not set up.
 	PushSender notification.PushSender
 }

@@ -26,6 +26,7 @@ import (
 	"kinstay/internal/reaction"
 	"kinstay/internal/realtime"
 	"kinstay/internal/turnnotification"
+	"kinstay/internal/weather"
 )
 
 // The aliases give each embedded Handler its own field name.
@@ -48,6 +49,7 @@ type (
 	notificationHandler = notification.Handler
 	propertyHandler     = property.Handler
 	reactionHandler     = reaction.Handler
+	weatherHandler      = weather.Handler
 )
 
 // handlers implements api.StrictServerInterface.
@@ -71,6 +73,7 @@ type handlers struct {
 	*notificationHandler
 	*propertyHandler
 	*reactionHandler
+	*weatherHandler
 }
 
 // features is everything that the feature packages contribute to the server.
@@ -137,6 +140,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			notification.NewHandler(notifications),
 			property.NewHandler(properties, clock),
 			reaction.NewHandler(reaction.NewService(db)),
+			weather.NewHandler(weather.NewService(db, clock, deps.Logger, deps.ForecastSource)),
 		},
 		plainRoutes: []plainRoute{
 			{http.MethodGet, "/ws", realtime.NewHandler(hub, groups).OpenEventStream},

@@ -48,11 +48,8 @@ type Option func(settings *config.Config, deps *server.Dependencies)
 // through RunJobs.
 func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	s := &Server{
-		Clock:    clockwork.NewFakeClockAt(StartTime),
-		Services: fakes.NewServices(io.Discard),
-		t:        t,
-	}
+	clock := clockwork.NewFakeClockAt(StartTime)
+	s := &Server{Clock: clock, Services: fakes.NewServices(clock, io.Discard), t: t}
 	s.startInstance(CreateDatabase(t), t.TempDir(), options)
 	return s
 }
