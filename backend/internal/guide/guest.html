@@ -17,7 +17,7 @@
     }
   }
   * { box-sizing: border-box; margin: 0; }
-  body { background: var(--background); color: var(--text); font: 1.0625rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
+  body { background: var(--background); color: var(--text); font: 1.0625rem/1.5 -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
   main { max-width: 40rem; margin: 0 auto; padding: 2rem 1rem 3rem; }
   header { margin: 0 0.25rem 1.5rem; }
   header p { color: var(--muted); }

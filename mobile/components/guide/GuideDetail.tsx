@@ -1,18 +1,20 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoViewer } from '@/components/media/PhotoViewer';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
 import { useCurrentGroup } from '@/hooks/useGroups';
 import { useGuides } from '@/hooks/useGuides';
 import type { Guide, Property } from '@/services/api/generated';
 import { setCheckedStepIds, useCheckedStepIds } from '@/stores/guideProgress';
-import { useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 import { listPhotoKeys } from '@/utils/guidePhotos';
 import { canManageProperty } from '@/utils/roles';
 
@@ -54,23 +56,25 @@ export function GuideDetail({ guide, property }: { guide: Guide; property: Prope
       }
       onRefresh={refetch}
     >
-      <ListCard>
-        <ListRow
-          title={guide.title}
-          subtitle={property.name}
-          leading={<IconTile icon={icon} color={colors[color]} size={48} />}
-          control={
-            canManage && (
-              <Button
-                variant="link"
-                icon="qr-code"
-                label="Door QR"
-                onPress={() => router.push(`/guides/${guide.id}/qr`)}
-              />
-            )
-          }
-        />
-      </ListCard>
+      <Card style={styles.heading}>
+        <IconTile icon={icon} color={colors[color]} size={48} />
+        <View style={styles.title}>
+          <Text role="heading" variant="section">
+            {guide.title}
+          </Text>
+          <Text variant="label" tone="muted">
+            {property.name}
+          </Text>
+        </View>
+        {canManage && (
+          <Button
+            variant="link"
+            icon="qr-code"
+            label="Door QR"
+            onPress={() => router.push(`/guides/${guide.id}/qr`)}
+          />
+        )}
+      </Card>
       <ListCard>
         {guide.steps.map((step, index) => (
           <StepRow
@@ -92,3 +96,8 @@ export function GuideDetail({ guide, property }: { guide: Guide; property: Prope
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

@@ -81,6 +81,7 @@ function StepFields({
         onPendingChange={onUploadingChange}
       />
       <ConfirmButton
+        variant="link"
         label="Delete step"
         title={`Delete step ${index + 1}?`}
         message="Its text and photo leave the guide when you save."

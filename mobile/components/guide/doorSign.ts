@@ -11,7 +11,7 @@ const MAX_LARGE_NAME_LENGTH = 40;
 // Without a page margin, browsers print no header or footer. The sizes fit both Letter and A4.
 const STYLE = `<style>
   @page { size: portrait; margin: 0; }
-  .sign { padding: 28mm 20mm 0; color: ${printColors.ink}; font: 15pt/1.35 system-ui, sans-serif; text-align: center; overflow-wrap: anywhere; }
+  .sign { padding: 28mm 20mm 0; color: ${printColors.ink}; font: 15pt/1.35 -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif; text-align: center; overflow-wrap: anywhere; }
   .sign * { margin: 0; }
   .sign .property { color: ${printColors.accent}; font-size: 22pt; font-weight: 600; }
   .sign h1 { font-size: 54pt; line-height: 1.15; letter-spacing: -0.02em; }

@@ -35,5 +35,6 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
 const styles = StyleSheet.create({
   // The margin makes a browser scroll the error under a focused field into view too.
   text: { fontSize: typography.body.fontSize, ...{ scrollMarginBottom: 56 } },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  // `fieldSizing` makes a browser's field grow with its text, as a phone's does.
+  multiline: { minHeight: 96, textAlignVertical: 'top', ...{ fieldSizing: 'content' } },
 });
