@@ -104,12 +104,13 @@ func TestEditReplacesTextAndPhotos(t *testing.T) {
 	keptKey, addedKey := group.Member.UploadPhoto(), group.Member.UploadPhoto()
 	post := group.CreateFamilyPost(group.Member, "The dock is in", keptKey, group.Member.UploadPhoto())
 
-	input := api.PostInput{Body: "The dock is out", PhotoKeys: &[]uuid.UUID{addedKey, keptKey}}
-	group.Member.Put(post.BuildPath(), input).RequireStatus(http.StatusNoContent)
+	expected := api.PostInput{Body: "The dock is out", PhotoKeys: &[]uuid.UUID{addedKey, keptKey}}
+	group.Member.Put(post.BuildPath(), expected).RequireStatus(http.StatusNoContent)
 	group.Server.RunJobs()
 
 	actual := group.Admin.GetPost(post)
-	assert.Equal(t, input, api.PostInput{Body: actual.Body, PhotoKeys: &actual.PhotoKeys})
+	assert.Equal(t, expected.Body, actual.Body)
+	assert.Equal(t, *expected.PhotoKeys, actual.PhotoKeys)
 	assert.True(t, actual.Edited)
 	assert.Equal(t, 2, group.Server.CountStoredUploads())
 }
