@@ -11,6 +11,7 @@ import {
   updateContactMutation,
   updateVisitMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
+import { flattenPages, getNextCursor } from '@/services/query/paging';
 
 const contactMeta = { invalidates: ['listContacts'] } as const;
 const visitMeta = { invalidates: ['listContacts', 'listVisits'] } as const;
@@ -45,8 +46,8 @@ export function useVisits(contactId: string) {
   return useInfiniteQuery({
     ...listVisitsInfiniteOptions({ path }),
     initialPageParam: { path },
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    getNextPageParam: getNextCursor,
+    select: flattenPages,
   });
 }
 

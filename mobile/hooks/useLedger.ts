@@ -10,6 +10,7 @@ import {
   listLedgerYearsOptions,
   updateLedgerEntryMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
+import { flattenPages, getNextCursor } from '@/services/query/paging';
 import { LEDGER_QUERIES } from '@/services/realtime/invalidations';
 import { shareFile } from '@/services/shareFile';
 import { deviceDecimalSeparator } from '@/utils/region';
@@ -28,8 +29,8 @@ export function useLedgerEntries(userId?: string) {
   return useInfiniteQuery({
     ...listLedgerEntriesInfiniteOptions({ path, query: { userId } }),
     initialPageParam: { path },
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    getNextPageParam: getNextCursor,
+    select: flattenPages,
   });
 }
 

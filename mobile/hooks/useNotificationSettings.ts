@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { showToast } from '@/components/ui/Toast';
-import { getErrorMessage } from '@/services/api/errors';
+import { showErrorToast } from '@/components/ui/showErrorToast';
 import {
   getNotificationSettingsOptions,
   setNotificationPreferenceMutation,
@@ -12,7 +11,7 @@ const SAVE_OPTIONS = {
   // Saves run in order, so the last of several quick taps is the one that stays.
   scope: { id: 'notificationSettings' },
   meta: { invalidates: ['getNotificationSettings'] },
-  onError: (error: unknown) => showToast(getErrorMessage(error), 'danger'),
+  onError: showErrorToast,
 } as const;
 
 export function useNotificationSettings() {

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ShareLink } from '@/components/ui/ShareLink';
 import { showErrorToast } from '@/components/ui/showErrorToast';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +18,6 @@ export function CommunityInviteCard({ community: { name, invite } }: { community
   const path = { groupId: useCurrentGroup().id };
   const createInvite = useCreateCommunityInvite();
   const revokeInvite = useRevokeCommunityInvite();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card style={styles.card}>
       <Text variant="label" tone="muted">
@@ -31,7 +29,14 @@ export function CommunityInviteCard({ community: { name, invite } }: { community
       {invite ? (
         <>
           <ShareLink url={invite.url} message={`Join ${name} on Kinstay:`} />
-          <Button variant="link" label="Revoke link" onPress={() => setIsConfirming(true)} />
+          <ConfirmButton
+            variant="link"
+            label="Revoke link"
+            title="Revoke this link?"
+            message="It stops working at once. Families that have already joined stay."
+            confirmLabel="Revoke"
+            onConfirm={() => revokeInvite.mutateAsync({ path })}
+          />
         </>
       ) : (
         <Button
@@ -40,14 +45,6 @@ export function CommunityInviteCard({ community: { name, invite } }: { community
           onPress={() => createInvite.mutateAsync({ path }).catch(showErrorToast)}
         />
       )}
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Revoke this link?"
-        message="It stops working at once. Families that have already joined stay."
-        confirmLabel="Revoke"
-        onConfirm={() => revokeInvite.mutateAsync({ path })}
-        onClose={() => setIsConfirming(false)}
-      />
     </Card>
   );
 }

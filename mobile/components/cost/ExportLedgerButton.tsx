@@ -2,9 +2,8 @@ import { useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/Toast';
+import { showErrorToast } from '@/components/ui/showErrorToast';
 import { useExportLedger, useLedgerYears } from '@/hooks/useLedger';
-import { getErrorMessage } from '@/services/api/errors';
 
 export function ExportLedgerButton() {
   const [isOpen, setIsOpen] = useState(false);
@@ -12,7 +11,7 @@ export function ExportLedgerButton() {
   const exportLedger = useExportLedger();
 
   function exportYear(year: number) {
-    exportLedger.mutate(year, { onError: (error) => showToast(getErrorMessage(error), 'danger') });
+    exportLedger.mutate(year, { onError: showErrorToast });
   }
 
   if (years.length === 0) return null;

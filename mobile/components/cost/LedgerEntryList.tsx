@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { useEditorSheet } from '@/components/ui/useEditorSheet';
@@ -13,6 +13,7 @@ import { useLedgerEntries } from '@/hooks/useLedger';
 import { useProperties } from '@/hooks/useProperties';
 import { useRefetchActiveQueries } from '@/hooks/useRefetchActiveQueries';
 import type { LedgerEntry } from '@/services/api/generated';
+import { loadNextPage } from '@/services/query/paging';
 import { spacing } from '@/theme';
 import { getYear } from '@/utils/dates';
 import { canManageCosts } from '@/utils/roles';
@@ -34,12 +35,8 @@ export function LedgerEntryList({ userId, children }: LedgerEntryListProps) {
   const { data: properties } = useProperties();
   const refetchQueries = useRefetchActiveQueries();
   const editor = useEditorSheet<LedgerEntry>();
-  const { data: entries = [], hasNextPage, isFetchingNextPage } = entriesQuery;
+  const { data: entries = [] } = entriesQuery;
   const years = entries.map(({ date }) => getYear(date));
-
-  function loadNextPage() {
-    if (hasNextPage) void entriesQuery.fetchNextPage({ cancelRefetch: false });
-  }
 
   function renderEntry(entry: LedgerEntry, index: number) {
     const isFirst = years[index - 1] !== years[index];
@@ -81,17 +78,8 @@ export function LedgerEntryList({ userId, children }: LedgerEntryListProps) {
             )}
           </QueryView>
         }
-        ListFooterComponent={
-          hasNextPage ? (
-            <Button
-              variant="link"
-              label="Show earlier"
-              isLoading={isFetchingNextPage}
-              onPress={loadNextPage}
-            />
-          ) : null
-        }
-        onEndReached={loadNextPage}
+        ListFooterComponent={<NextPageButton query={entriesQuery} label="Show earlier" />}
+        onEndReached={() => loadNextPage(entriesQuery)}
         onRefresh={refetchQueries}
       />
       {editor.item && (

@@ -2,9 +2,8 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { showToast } from '@/components/ui/Toast';
+import { showErrorToast } from '@/components/ui/showErrorToast';
 import { useAcceptInvite } from '@/hooks/useInvites';
-import { getErrorMessage } from '@/services/api/errors';
 import type { InvitePreview } from '@/services/api/generated';
 
 /** An invite to the user's address, for someone who signed in without opening its email. */
@@ -12,10 +11,7 @@ export function ReceivedInviteCard({ invite }: { invite: InvitePreview }) {
   const acceptInvite = useAcceptInvite();
 
   function joinGroup() {
-    acceptInvite.mutate(
-      { path: { token: invite.token } },
-      { onError: (error) => showToast(getErrorMessage(error), 'danger') },
-    );
+    acceptInvite.mutate({ path: { token: invite.token } }, { onError: showErrorToast });
   }
 
   return (

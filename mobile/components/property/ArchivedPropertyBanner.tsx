@@ -1,7 +1,7 @@
 import { Banner } from '@/components/ui/Banner';
+import { showErrorToast } from '@/components/ui/showErrorToast';
 import { showToast } from '@/components/ui/Toast';
 import { useSetPropertyArchived } from '@/hooks/useProperties';
-import { getErrorMessage } from '@/services/api/errors';
 import type { Property } from '@/services/api/generated';
 
 /** Says that `property` is archived, and restores it. */
@@ -16,7 +16,7 @@ export function ArchivedPropertyBanner({ property }: { property: Property }) {
       });
       showToast(`${property.name} restored`);
     } catch (error) {
-      showToast(getErrorMessage(error), 'danger');
+      showErrorToast(error);
     }
   }
 
