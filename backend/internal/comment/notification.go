@@ -73,7 +73,15 @@ func buildMessages(comment Comment, action string, viewers []content.Viewer, use
 	return content.AddressMessage(notification.Message{
 		Title:       comment.Author.DisplayName + " " + action,
 		Body:        comment.Body,
-		Path:        fmt.Sprintf("/%ss/%s", comment.TargetType, comment.TargetID),
+		Path:        buildAppPath(comment.Target),
 		ButtonLabel: "Reply in Kinstay",
 	}, recipients)
+}
+
+// buildAppPath returns the app route that shows the comments on target.
+func buildAppPath(target content.Target) string {
+	if target.TargetType == content.TypePhoto {
+		return fmt.Sprintf("/photos/%s/comments", target.TargetID)
+	}
+	return fmt.Sprintf("/posts/%s", target.TargetID)
 }

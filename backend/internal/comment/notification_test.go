@@ -31,7 +31,7 @@ func TestCommentOnAPhotoLinksToThePhoto(t *testing.T) {
 
 	actual := group.Admin.GetLastPush()
 	assert.Equal(t, "Per Lindqvist commented on your photo", actual.Title)
-	assert.Equal(t, photo.BuildPath()+"?groupId="+group.ID.String(), actual.Data.Path)
+	assert.Equal(t, photo.BuildPath()+"/comments?groupId="+group.ID.String(), actual.Data.Path)
 }
 
 func TestCommentNotifiesEarlierCommenters(t *testing.T) {
