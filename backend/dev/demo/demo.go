@@ -76,6 +76,7 @@ func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB,
 		s.seedBookingRules()
 		s.seedAvatars()
 		s.seedAlbums()
+		s.seedPosts(s.seedCommunity())
 		s.seedGuides()
 		s.seedContacts()
 		if s.err != nil {

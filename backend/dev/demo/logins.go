@@ -18,4 +18,4 @@ var (
 )
 
 // Logins lists the accounts that the dev server prints at start.
-var Logins = []Login{maja, per, elin, jonas, amara}
+var Logins = []Login{maja, per, elin, jonas, amara, ruth, tom}
