@@ -18,6 +18,7 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps) {
     <NativeSwitch
       accessible
       accessibilityLabel={label}
+      accessibilityState={{ disabled }}
       value={value}
       onValueChange={onChange}
       disabled={disabled}
