@@ -6,7 +6,6 @@ import (
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"kinstay/internal/apperror"
 	"kinstay/internal/database"
@@ -33,7 +32,8 @@ func (s *Service) CreateEntry(ctx context.Context, callerID, groupID, entryID uu
 		if err != nil {
 			return err
 		}
-		return gorm.G[LedgerEntry](tx, clause.OnConflict{DoNothing: true}).Create(ctx, &entry)
+		_, err = database.InsertIfAbsent(ctx, tx, &entry)
+		return err
 	})
 	if err != nil {
 		return LedgerEntry{}, err
