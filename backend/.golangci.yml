@@ -49,6 +49,7 @@ linters:
     rules:
       # Network deadlines and request durations follow the system clock.
       - { path: '(socket|middleware)\.go$', linters: [forbidigo] }
+      - { path: '^benchmark/', linters: [forbidigo] }
 
 formatters:
   enable: [gofmt]

@@ -74,7 +74,7 @@ export const test = base.extend<TestFixtures, { server: DevServer }>({
 });
 
 /** Returns what the session store would have written after a sign-in. */
-function buildStorageState(origin: string, session: Account) {
+export function buildStorageState(origin: string, session: Account) {
   const value = JSON.stringify({ state: { session }, version: 0 });
   return { cookies: [], origins: [{ origin, localStorage: [{ name: 'kinstay.session', value }] }] };
 }

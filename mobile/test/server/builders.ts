@@ -19,12 +19,16 @@ export function createClientHeaders() {
   return { 'X-Forwarded-For': `192.0.2.${randomInt(1, 255)}` };
 }
 
-export async function createAccount(displayName: string): Promise<Account> {
-  const email = createUniqueEmail();
+export async function signIn(email: string): Promise<Account> {
   await api.requestSignIn({ headers: createClientHeaders(), body: { email } });
   const { data } = await api.verifySignIn({ body: { email, code: await getSignInCode(email) } });
-  await api.updateCurrentUser({ auth: data.token, body: { displayName } });
   return { token: data.token, userId: data.user.id };
+}
+
+export async function createAccount(displayName: string): Promise<Account> {
+  const account = await signIn(createUniqueEmail());
+  await api.updateCurrentUser({ auth: account.token, body: { displayName } });
+  return account;
 }
 
 /** Creates "Lindqvist family" with the admin Maja Berg and the property Lake House. */

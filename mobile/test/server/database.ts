@@ -13,14 +13,15 @@ export function reserveDatabase() {
   const name = `kinstay_test_${randomBytes(6).toString('hex')}`;
   const url = new URL(MAINTENANCE_URL);
   url.pathname = name;
-  return { url: url.href, drop: () => dropDatabase(name) };
+  const drop = () => executeSql(MAINTENANCE_URL, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  return { url: url.href, drop };
 }
 
-async function dropDatabase(name: string): Promise<void> {
-  const client = new pg.Client(MAINTENANCE_URL);
+export async function executeSql(databaseUrl: string, sql: string): Promise<void> {
+  const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
-    await client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+    await client.query(sql);
   } finally {
     await client.end();
   }

@@ -16,6 +16,7 @@ const WEB_DIRECTORY = path.join(__dirname, '../../../build/web');
 
 export type DevServer = {
   url: string;
+  databaseUrl: string;
   /** Moves the server's clock to an RFC 3339 `instant`, and runs the jobs due by then. */
   setClock: (instant: string) => Promise<void>;
   stop: () => Promise<void>;
@@ -61,7 +62,12 @@ export async function startDevServer(): Promise<DevServer> {
     await stop();
     throw error;
   }
-  return { url, setClock: (instant) => setServerClock(url, instant), stop };
+  return {
+    url,
+    databaseUrl: database.url,
+    setClock: (instant) => setServerClock(url, instant),
+    stop,
+  };
 }
 
 async function findFreePort(): Promise<number> {
