@@ -27,7 +27,10 @@ export function useCreateProperty() {
 }
 
 export function useUpdateProperty() {
-  return useMutation({ ...updatePropertyMutation(), meta: { invalidates: ['listProperties'] } });
+  return useMutation({
+    ...updatePropertyMutation(),
+    meta: { invalidates: ['listProperties', 'getWeather'] },
+  });
 }
 
 export function useSetPropertyArchived() {

@@ -3,12 +3,15 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { setNativeThemeMode } from '@/services/appearance';
+import type { UnitMode } from '@/utils/weatherUnits';
 
 export type ThemeMode = 'system' | 'light' | 'dark';
 
 type PreferencesState = {
   themeMode: ThemeMode;
   setThemeMode: (themeMode: ThemeMode) => void;
+  unitMode: UnitMode;
+  setUnitMode: (unitMode: UnitMode) => void;
 };
 
 /** Settings that belong to the device, so they are kept at sign-out. */
@@ -18,6 +21,10 @@ export const usePreferencesStore = create<PreferencesState>()(
       themeMode: 'system',
       setThemeMode: (themeMode) => {
         set({ themeMode });
+      },
+      unitMode: 'region',
+      setUnitMode: (unitMode) => {
+        set({ unitMode });
       },
     }),
     { name: 'kinstay.preferences', storage: createJSONStorage(() => AsyncStorage) },

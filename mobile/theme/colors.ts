@@ -70,6 +70,17 @@ export const printColors = {
   accent: lightColors.primary,
 };
 
+/** For weather icons and charts in both themes, and never for text. */
+export const weatherColors = {
+  sun: '#f59e0b',
+  moon: '#818cf8',
+  cloud: '#6482a4',
+  temperature: '#f26a10',
+  precipitation: '#3b82f6',
+  windSpeed: '#10a596',
+  humidity: '#8b5cf6',
+};
+
 export const propertyColors = [
   { value: '#2563eb', valueOnDark: '#60a5fa', label: 'Blue' },
   { value: '#047857', valueOnDark: '#34d399', label: 'Green' },

@@ -6,6 +6,7 @@ export {
   photoColors,
   printColors,
   propertyColors,
+  weatherColors,
 } from './colors';
 export type { Colors, Tone } from './colors';
 export { centeredColumn, radius, sizes, spacing, typography } from './metrics';

@@ -8,6 +8,7 @@ dayjs.extend(utc);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
+const DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -23,7 +24,12 @@ export function toDeviceDate(instant: string | number | Date): string {
 
 /** Returns the local date-time of `instant` in the device's time zone. */
 export function toDeviceDateTime(instant: string | number | Date): string {
-  return dayjs(instant).format('YYYY-MM-DDTHH:mm');
+  return dayjs(instant).format(DATE_TIME_FORMAT);
+}
+
+/** Returns the local date-time of `instantMs` at `offsetMinutes` east of UTC. */
+export function toOffsetDateTime(instantMs: number, offsetMinutes: number): string {
+  return dayjs.utc(instantMs).add(offsetMinutes, 'minute').format(DATE_TIME_FORMAT);
 }
 
 export function addDays(date: string, dayCount: number): string {

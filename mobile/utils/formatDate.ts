@@ -89,6 +89,13 @@ export function formatTime(localDateTime: string): string {
   return formatValue(localDateTime, { hour: 'numeric', minute: '2-digit', ...clockOptions });
 }
 
+/** "6 AM", "Noon" or "18:00". */
+export function formatHour(localDateTime: string): string {
+  return formatTime(localDateTime)
+    .replace(/:00(?=\s)/, '')
+    .replace(/^12\sPM$/i, 'Noon');
+}
+
 /** "Mon, Jul 5, 9:00 AM". */
 export function formatLocalDateTime(localDateTime: string, options: DateOptions = {}): string {
   const dateText = formatDate(localDateTime, { withWeekday: true, ...options });

@@ -1,4 +1,5 @@
 import { AppearanceSettings } from '@/components/settings/AppearanceSettings';
+import { UnitSettings } from '@/components/settings/UnitSettings';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
@@ -6,6 +7,7 @@ export default function SettingsScreen() {
   return (
     <Screen header={<ScreenHeader title="Settings" fallbackHref="/more" />}>
       <AppearanceSettings />
+      <UnitSettings />
     </Screen>
   );
 }

@@ -57,6 +57,7 @@ const QUERIES_BY_EVENT: Record<RealtimeEventType, OperationId[]> = {
     'listRates',
     'listCalendarEvents',
     'getNotificationSettings',
+    'getWeather',
   ],
   'rate.updated': ['listRates', 'quoteBooking'],
   'report.updated': ['listReports'],

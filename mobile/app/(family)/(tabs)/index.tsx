@@ -5,6 +5,7 @@ import { SetupPrompt } from '@/components/home/SetupPrompt';
 import { UpcomingBookings } from '@/components/home/UpcomingBookings';
 import { PushPrompt } from '@/components/notification/PushPrompt';
 import { Screen } from '@/components/ui/Screen';
+import { WeatherCard } from '@/components/weather/WeatherCard';
 import { useRefetchActiveQueries } from '@/hooks/useRefetchActiveQueries';
 
 export default function HomeScreen() {
@@ -17,6 +18,7 @@ export default function HomeScreen() {
           <TurnOpenBanners />
           <SetupPrompt />
           <PushPrompt />
+          <WeatherCard />
         </Column>
         <Column>
           <UpcomingBookings />
