@@ -46,7 +46,7 @@ export function VisitList({ contact, today, canManage, children }: VisitListProp
           <EmptyState
             icon="hammer"
             title="No visits yet"
-            message="Add one when they have been, so everyone knows what was done."
+            message="Add one after they come, so everyone knows what was done."
           />
         }
         ListFooterComponent={

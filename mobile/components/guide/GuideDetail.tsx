@@ -98,6 +98,12 @@ export function GuideDetail({ guide, property }: { guide: Guide; property: Prope
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  title: { flexGrow: 1, flexBasis: 140 },
 });

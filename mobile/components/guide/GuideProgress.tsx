@@ -32,7 +32,7 @@ export function GuideProgress({ checkedCount, stepCount, onReset }: GuideProgres
       <ConfirmDialog
         isOpen={isConfirming}
         title="Start this guide again?"
-        message="Your ticks are cleared. They are kept only on this device, so nobody else’s change."
+        message="This clears the ticks on this device. Other people keep theirs."
         confirmLabel="Clear ticks"
         onConfirm={onReset}
         onClose={() => setIsConfirming(false)}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { QueryView, type QueryViewProps } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -33,13 +34,17 @@ export function PropertyItemLoader<Item extends { id: string; propertyId: string
   return (
     <Screen header={<ScreenHeader title={title} fallbackHref="/place" />}>
       <QueryView<unknown> query={item ? propertiesQuery : query}>
-        {() => (
-          <EmptyState
-            icon="key"
-            title={missingTitle}
-            action={{ label: 'Back to Place', onPress: () => router.dismissTo('/place') }}
-          />
-        )}
+        {() =>
+          query.fetchStatus === 'fetching' ? (
+            <LoadingState />
+          ) : (
+            <EmptyState
+              icon="key"
+              title={missingTitle}
+              action={{ label: 'Back to Place', onPress: () => router.dismissTo('/place') }}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );
