@@ -32,8 +32,8 @@ export async function createAccount(displayName: string): Promise<Account> {
 }
 
 /** Creates "Lindqvist family" with the admin Maja Berg and the property Lake House. */
-export async function createGroupWithProperty() {
-  const admin = await createAccount('Maja Berg');
+export async function createGroupWithProperty(existingAdmin?: Account) {
+  const admin = existingAdmin ?? (await createAccount('Maja Berg'));
   const { data: group } = await api.createGroup({
     auth: admin.token,
     body: { name: 'Lindqvist family' },
@@ -69,7 +69,7 @@ export async function addMember(fixture: GroupFixture, displayName: string): Pro
 export async function createBooking(
   { property }: { property: api.Property },
   owner: Account,
-  input: Partial<api.BookingInput> & Pick<api.BookingInput, 'checkIn' | 'checkOut'>,
+  input: Partial<api.BookingCreation> & Pick<api.BookingInput, 'checkIn' | 'checkOut'>,
 ): Promise<api.Booking> {
   const { data: booking } = await api.createBooking({
     auth: owner.token,

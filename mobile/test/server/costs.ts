@@ -1,10 +1,10 @@
 import * as api from '@/services/api/generated';
 
-import { createGroupWithProperty } from './builders';
+import { createGroupWithProperty, type Account } from './builders';
 
 /** Creates a group whose admin is also its financial admin: $100 a night, and cleaning at $50. */
-export async function createGroupWithRate() {
-  const fixture = await createGroupWithProperty();
+export async function createGroupWithRate(existingAdmin?: Account) {
+  const fixture = await createGroupWithProperty(existingAdmin);
   const auth = fixture.admin.token;
   const path = { propertyId: fixture.property.id };
   await api.setMemberRoles({

@@ -8,13 +8,23 @@ const MAINTENANCE_URL = process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5
 // The server's driver has this default. `pg` reads it from a variable that CI may not set.
 pg.defaults.user = userInfo().username;
 
-/** Names a throwaway database, which the dev server creates when it starts. */
+export type TestDatabase = ReturnType<typeof reserveDatabase>;
+
+/** Names a throwaway database. The dev server creates it by itself; any other needs `create`. */
 export function reserveDatabase() {
   const name = `kinstay_test_${randomBytes(6).toString('hex')}`;
   const url = new URL(MAINTENANCE_URL);
   url.pathname = name;
-  const drop = () => executeSql(MAINTENANCE_URL, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
-  return { url: url.href, drop };
+  return {
+    url: url.href,
+    create: () => executeSql(MAINTENANCE_URL, `CREATE DATABASE ${name}`),
+    drop: () => executeSql(MAINTENANCE_URL, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+    terminateConnections: () =>
+      executeSql(
+        MAINTENANCE_URL,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}'`,
+      ),
+  };
 }
 
 export async function executeSql(databaseUrl: string, sql: string): Promise<void> {
