@@ -26,6 +26,11 @@ const (
 // The token in the URL authenticates the socket, not a cookie, so any origin may connect.
 var upgrader = websocket.Upgrader{CheckOrigin: func(*http.Request) bool { return true }}
 
+// Authenticator checks a session token.
+type Authenticator interface {
+	Authenticate(ctx context.Context, token string) (caller.Identity, error)
+}
+
 // GroupLister finds the groups whose events a user receives.
 type GroupLister interface {
 	ListGroupIDs(ctx context.Context, userID uuid.UUID) ([]uuid.UUID, error)
@@ -33,24 +38,29 @@ type GroupLister interface {
 
 // Handler serves the WebSocket route.
 type Handler struct {
-	hub    *Hub
-	groups GroupLister
+	hub      *Hub
+	sessions Authenticator
+	groups   GroupLister
 }
 
 // NewHandler returns a Handler that subscribes sockets to hub.
-func NewHandler(hub *Hub, groups GroupLister) *Handler {
-	return &Handler{hub: hub, groups: groups}
+func NewHandler(hub *Hub, sessions Authenticator, groups GroupLister) *Handler {
+	return &Handler{hub: hub, sessions: sessions, groups: groups}
 }
 
 // OpenEventStream upgrades the request and writes events until either side closes the socket.
 func (h *Handler) OpenEventStream(c *gin.Context) error {
 	ctx := c.Request.Context()
-	// Subscribing before reading the groups lets a concurrent membership change close this socket.
 	sub, ok := h.hub.subscribe(caller.GetUserID(ctx), caller.GetSessionID(ctx))
 	if !ok {
 		return apperror.Unavailable("Live updates are unavailable right now.", errors.New("realtime listener is not connected"))
 	}
 	defer h.hub.unsubscribe(sub)
+	// The session and groups are read after subscribing, so that a concurrent sign-out or membership
+	// change is either seen here or closes the subscription.
+	if _, err := h.sessions.Authenticate(ctx, c.Query("token")); err != nil {
+		return err
+	}
 	groupIDs, err := h.groups.ListGroupIDs(ctx, sub.userID)
 	if err != nil {
 		return err

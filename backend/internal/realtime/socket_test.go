@@ -2,11 +2,15 @@ package realtime_test
 
 import (
 	"net/http"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
+	"kinstay/internal/config"
+	"kinstay/internal/server"
 	"kinstay/internal/testutil"
 )
 
@@ -43,6 +47,24 @@ func TestSignOutClosesOnlyThatSessionsSockets(t *testing.T) {
 
 	assert.Empty(t, revokedSocket.ReadUntilClosed())
 	assert.Equal(t, &booking.ID, otherSessionSocket.ReadEvent().BookingID)
+}
+
+func TestSignOutBetweenAuthenticationAndSubscriptionRefusesTheSocket(t *testing.T) {
+	t.Parallel()
+	var clientToSignOut atomic.Pointer[testutil.Client]
+	signOutAfterQuery := func(*gorm.DB) {
+		if client := clientToSignOut.Swap(nil); client != nil {
+			client.Delete("/auth/session")
+		}
+	}
+	group := testutil.StartGroup(t, func(_ *config.Config, deps *server.Dependencies) {
+		require.NoError(t, deps.DB.Callback().Query().After("gorm:query").Register("sign_out", signOutAfterQuery))
+	})
+	clientToSignOut.Store(group.Member)
+
+	response := group.Server.NewAnonymousClient().Get("/ws?token=" + group.Member.Token)
+
+	response.RequireStatus(http.StatusUnauthorized)
 }
 
 func TestRemovalClosesTheMembersSocketOnAnotherInstance(t *testing.T) {

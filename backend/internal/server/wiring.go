@@ -143,7 +143,7 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 			weather.NewHandler(weather.NewService(db, clock, deps.Logger, deps.ForecastSource)),
 		},
 		plainRoutes: []plainRoute{
-			{http.MethodGet, "/ws", realtime.NewHandler(hub, groups).OpenEventStream},
+			{http.MethodGet, "/ws", realtime.NewHandler(hub, sessions, groups).OpenEventStream},
 			{http.MethodPost, "/media", mediaHandler.UploadMedia},
 			{http.MethodGet, "/media/:key", mediaHandler.GetMedia},
 			{http.MethodGet, "/guest/:publicToken", guideRoutes.GetGuestPage},
