@@ -4,7 +4,6 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
-	"github.com/jackc/pgerrcode"
 
 	"kinstay/internal/api"
 	"kinstay/internal/apperror"
@@ -28,9 +27,6 @@ var statusByKind = map[apperror.Kind]int{
 // abortWithError answers with err's status and user message, and records err for logRequests.
 func abortWithError(c *gin.Context, err error) {
 	_ = c.Error(err)
-	if isUnstorableText(err) {
-		err = apperror.RuleViolation("invalid_text", "", "The text has a hidden character that can’t be saved. Try typing it again.")
-	}
 	appErr, isAppError := apperror.As(err)
 	switch {
 	case c.Writer.Written():
@@ -39,12 +35,13 @@ func abortWithError(c *gin.Context, err error) {
 		c.AbortWithStatusJSON(statusByKind[appErr.Kind], appErr.ToAPI())
 	case c.Request.Context().Err() != nil:
 		c.AbortWithStatus(statusClientClosedRequest)
+	case database.IsConnectionError(err):
+		c.AbortWithStatusJSON(http.StatusServiceUnavailable, newDatabaseUnavailableError(err).ToAPI())
 	default:
 		c.AbortWithStatusJSON(http.StatusInternalServerError, api.Error{Code: "internal", Message: "Something went wrong on our side. Please try again."})
 	}
 }
 
-// isUnstorableText reports whether PostgreSQL refused a NUL or invalid UTF-8 in text or jsonb.
-func isUnstorableText(err error) bool {
-	return database.HasErrorCode(err, pgerrcode.CharacterNotInRepertoire) || database.HasErrorCode(err, pgerrcode.UntranslatableCharacter)
+func newDatabaseUnavailableError(cause error) *apperror.Error {
+	return apperror.Unavailable("Kinstay is unavailable right now. Please try again in a moment.", cause)
 }

@@ -7,7 +7,6 @@ import (
 	"gorm.io/gorm"
 
 	"kinstay/internal/api"
-	"kinstay/internal/apperror"
 	"kinstay/internal/realtime"
 )
 
@@ -17,12 +16,12 @@ type healthHandler struct {
 }
 
 func (h *healthHandler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
-	err := gorm.G[any](h.db).Exec(ctx, "SELECT 1")
-	if err == nil && !h.hub.IsListening() {
-		err = errors.New("realtime listener is not connected")
+	// The listener is checked first, because a query to an unresponsive database would block.
+	if !h.hub.IsListening() {
+		return nil, newDatabaseUnavailableError(errors.New("realtime listener is not connected"))
 	}
-	if err != nil {
-		return nil, apperror.Unavailable("Kinstay can’t reach its database.", err)
+	if err := gorm.G[any](h.db).Exec(ctx, "SELECT 1"); err != nil {
+		return nil, newDatabaseUnavailableError(err)
 	}
 	return api.GetHealth204Response{}, nil
 }

@@ -75,7 +75,7 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 
 	tasks, ctx := errgroup.WithContext(ctx)
 	tasks.Go(func() error {
-		s.hub.Listen(ctx, s.databaseURL, s.logger)
+		s.hub.Listen(ctx, s.databaseURL, realtime.DefaultListenTimeouts, s.logger)
 		return nil
 	})
 	tasks.Go(func() error {

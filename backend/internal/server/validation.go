@@ -1,8 +1,10 @@
 package server
 
 import (
+	"bytes"
 	"errors"
 	"fmt"
+	"io"
 	"net/http"
 	"strings"
 
@@ -28,6 +30,9 @@ func validateRequest(operations operationIndex) gin.HandlerFunc {
 
 // checkRequest does not call openapi3filter.ValidateRequest, whose security step buffers every body.
 func checkRequest(c *gin.Context, route *routers.Route) error {
+	if !isStorableURL(c.Request.URL) {
+		return errUnstorableText
+	}
 	ctx := c.Request.Context()
 	input := &openapi3filter.RequestValidationInput{
 		Request:    c.Request,
@@ -52,7 +57,14 @@ func checkRequest(c *gin.Context, route *routers.Route) error {
 	if body == nil || body.Value.GetMediaType(gin.MIMEJSON) == nil {
 		return nil
 	}
-	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes)
+	content, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes))
+	if err != nil {
+		return err
+	}
+	if !isStorableJSON(string(content)) {
+		return errUnstorableText
+	}
+	c.Request.Body = io.NopCloser(bytes.NewReader(content))
 	return openapi3filter.ValidateRequestBody(ctx, input, body.Value)
 }
 
@@ -60,6 +72,9 @@ func checkRequest(c *gin.Context, route *routers.Route) error {
 func describeValidationError(err error) *apperror.Error {
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apperror.TooLarge("That is too much to send at once. The limit is 1 MB.")
+	}
+	if errors.Is(err, errUnstorableText) {
+		return apperror.RuleViolation("invalid_text", "", "The text has a hidden character that can’t be saved. Try typing it again.")
 	}
 	schemaErr := findInnermostSchemaError(err)
 	if schemaErr == nil {
