@@ -44,6 +44,8 @@ func setSecurityHeaders(c *gin.Context) {
 	c.Header("Cache-Control", "no-store")
 	c.Header("Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'")
 	c.Header("Referrer-Policy", "no-referrer")
+	// Browsers ignore this header over plain HTTP.
+	c.Header("Strict-Transport-Security", "max-age=31536000")
 	c.Header("X-Content-Type-Options", "nosniff")
 	c.Header("X-Robots-Tag", "noindex")
 }
