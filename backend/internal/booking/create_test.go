@@ -52,14 +52,16 @@ func TestOverlapMessageNamesWhoHasTheDates(t *testing.T) {
 	assert.Equal(t, "These dates overlap Maja Berg’s stay, Jul 3 – 7, 2027.", actual.Message)
 }
 
-func TestSimultaneousRequestsForTheSameDatesStoreOneBooking(t *testing.T) {
+func TestSimultaneousRequestsToTwoInstancesStoreOneBooking(t *testing.T) {
 	group := testutil.StartGroup(t)
+	clients := []*testutil.Client{group.Member, group.Admin.WithServer(group.Server.StartSecondInstance())}
 
-	actual := testutil.SendConcurrently(50, func(int) *testutil.Response {
-		return group.PostBooking(group.Member, group.NewBookingInput("2027-07-03", "2027-07-07"))
+	actual := testutil.SendConcurrently(50, func(index int) *testutil.Response {
+		return group.PostBooking(clients[index%len(clients)], group.NewBookingInput("2027-07-03", "2027-07-07"))
 	})
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusUnprocessableEntity: 49}, actual)
+	assert.Equal(t, 1, group.Server.CountRows("bookings"))
 }
 
 func TestRepeatedCreationReturnsTheFirstResult(t *testing.T) {
