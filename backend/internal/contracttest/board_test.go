@@ -1,6 +1,8 @@
 package contracttest
 
 import (
+	"github.com/google/uuid"
+
 	"kinstay/internal/api"
 	"kinstay/internal/testutil"
 )
@@ -9,17 +11,22 @@ var boardRequestBuilders = map[string]requestBuilder{
 	"listPosts":      buildGroupRequest,
 	"listReports":    buildGroupRequest,
 	"getPost":        newItemRequestBuilder(createPost, nil),
-	"updatePost":     newItemRequestBuilder(createPost, api.PostInput{Body: "The dock is out"}),
 	"deletePost":     newItemRequestBuilder(createPost, nil),
 	"updateComment":  newItemRequestBuilder(createComment, api.CommentInput{Body: "Thank you"}),
 	"deleteComment":  newItemRequestBuilder(createComment, nil),
 	"listComments":   newTargetRequestBuilder(nil),
-	"createComment":  newTargetRequestBuilder(testutil.NewCommentCreation("Thanks", nil)),
 	"createReport":   newTargetRequestBuilder(api.ReportInput{Reason: "Unkind"}),
 	"addReaction":    newTargetRequestBuilder(nil, api.EmojiHeart),
 	"removeReaction": newTargetRequestBuilder(nil, api.EmojiHeart),
 	"createPost": func(group *testutil.Group) request {
-		return request{pathValues: []any{group.ID}, body: testutil.NewPostCreation(api.AudienceFamily, "The dock is in")}
+		body := api.PostCreation{ID: uuid.New(), Audience: api.AudienceFamily, PostInput: buildPostInput(group)}
+		return request{pathValues: []any{group.ID}, body: body}
+	},
+	"updatePost": func(group *testutil.Group) request {
+		return request{pathValues: []any{createPost(group).ID}, body: buildPostInput(group)}
+	},
+	"createComment": func(group *testutil.Group) request {
+		return newTargetRequestBuilder(testutil.NewCommentCreation("Thanks", nil))(group)
 	},
 	"resolveReport": func(group *testutil.Group) request {
 		group.Member.ReportItem(createPost(group))
@@ -43,6 +50,10 @@ func newTargetRequestBuilder(body any, otherPathValues ...any) requestBuilder {
 		post := group.CreateFamilyPost(group.Member, "The dock is in")
 		return request{pathValues: append([]any{post.Type, post.ID}, otherPathValues...), body: body}
 	}
+}
+
+func buildPostInput(group *testutil.Group) api.PostInput {
+	return api.PostInput{Body: "The dock is out", PhotoKeys: &[]api.StorageKey{group.Admin.UploadPhoto()}}
 }
 
 func createPost(group *testutil.Group) testutil.Item {

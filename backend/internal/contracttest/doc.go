@@ -1,4 +1,4 @@
 // Package contracttest holds the tests that walk every operation in openapi.yaml. Each feature
 // supplies a valid request for each of its operations, in its own file. An operation without one
-// fails the walk, unless it is listed as public or account-level.
+// fails the walk.
 package contracttest

@@ -3,8 +3,10 @@ package contracttest
 import (
 	"fmt"
 	"regexp"
+	"slices"
 	"testing"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
@@ -76,9 +78,12 @@ type request struct {
 }
 
 type operation struct {
-	id     string
-	method string
-	path   string
+	id         string
+	method     string
+	path       string
+	parameters openapi3.Parameters
+	// bodySchema is nil unless the operation takes a JSON body.
+	bodySchema *openapi3.Schema
 }
 
 var pathParameter = regexp.MustCompile(`\{\w+\}`)
@@ -90,10 +95,27 @@ func listOperations(t *testing.T) []operation {
 	var operations []operation
 	for path, pathItem := range document.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
-			operations = append(operations, operation{id: definition.OperationID, method: method, path: path})
+			operations = append(operations, operation{
+				id:         definition.OperationID,
+				method:     method,
+				path:       path,
+				parameters: slices.Concat(pathItem.Parameters, definition.Parameters),
+				bodySchema: findBodySchema(definition),
+			})
 		}
 	}
 	return operations
+}
+
+func findBodySchema(definition *openapi3.Operation) *openapi3.Schema {
+	if definition.RequestBody == nil {
+		return nil
+	}
+	mediaType := definition.RequestBody.Value.GetMediaType("application/json")
+	if mediaType == nil {
+		return nil
+	}
+	return mediaType.Schema.Value
 }
 
 func (o operation) sendRequest(client *testutil.Client, r request) *testutil.Response {

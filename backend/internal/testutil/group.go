@@ -32,6 +32,12 @@ func (s *Server) CreateOtherGroup() *Group {
 	return s.createGroup("Okafor family", "Ada Okafor", "Ben Okafor")
 }
 
+// CreateUniqueGroup creates a group whose admin and member are new users on every call.
+func (s *Server) CreateUniqueGroup() *Group {
+	s.t.Helper()
+	return s.createGroup("Berg family", "Admin "+uuid.NewString(), "Member "+uuid.NewString())
+}
+
 func (s *Server) createGroup(name, adminName, memberName string) *Group {
 	s.t.Helper()
 	g := &Group{Server: s, Admin: s.CreateUser(adminName)}
