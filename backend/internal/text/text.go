@@ -3,11 +3,14 @@ package text
 
 import (
 	"fmt"
+	"regexp"
 	"strings"
 	"time"
 
 	"cloud.google.com/go/civil"
 )
+
+var crlfPattern = regexp.MustCompile(`\r+\n`)
 
 // NormalizeLine trims value and collapses each run of white space, line breaks included, to one space.
 func NormalizeLine(value string) string {
@@ -16,7 +19,7 @@ func NormalizeLine(value string) string {
 
 // NormalizeMultiline trims value and converts its CRLF line endings to LF.
 func NormalizeMultiline(value string) string {
-	return strings.TrimSpace(strings.ReplaceAll(value, "\r\n", "\n"))
+	return strings.TrimSpace(crlfPattern.ReplaceAllString(value, "\n"))
 }
 
 // FormatCount returns "1 night" or "3 nights" for a noun whose plural ends in s.
