@@ -1,22 +1,18 @@
-import type { Page } from '@playwright/test';
-
 import { createAccount, createGroupWithProperty, createUniqueEmail } from '@/test/server/builders';
 import { getEmailLink } from '@/test/server/mail';
 
 import { getBookingBar, submitBooking } from './support/calendar';
 import { expect, test } from './support/fixtures';
-import { fillField, getVisibleText, pressButton, pressTab, signUp } from './support/interactions';
+import {
+  fillField,
+  getVisibleText,
+  pressButton,
+  pressTab,
+  signUp,
+  submitGroupAndProperty,
+} from './support/interactions';
 
 const BOOKING_HINT = 'No stays yet — tap a day to book';
-
-async function submitGroupAndProperty(page: Page): Promise<void> {
-  await pressButton(page, 'Create a family');
-  await fillField(page, 'Family name', 'Lindqvist family');
-  await pressButton(page, 'Create family');
-  await pressButton(page, 'Add property');
-  await fillField(page, 'Name', 'Lake House');
-  await pressButton(page, 'Save');
-}
 
 test('a new group with its first property has an empty calendar with the booking hint', async ({
   openApp,

@@ -37,3 +37,13 @@ export async function signUp(page: Page, email: string, displayName: string): Pr
   await fillField(page, 'Your name', displayName);
   await pressButton(page, 'Continue');
 }
+
+/** Creates "Lindqvist family" and its Lake House from the empty group picker. */
+export async function submitGroupAndProperty(page: Page): Promise<void> {
+  await pressButton(page, 'Create a family');
+  await fillField(page, 'Family name', 'Lindqvist family');
+  await pressButton(page, 'Create family');
+  await pressButton(page, 'Add property');
+  await fillField(page, 'Name', 'Lake House');
+  await pressButton(page, 'Save');
+}
