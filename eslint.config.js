@@ -30,6 +30,23 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['mobile/**'],
+    ignores: ['mobile/test/**', '**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '/(test|backend)/',
+              message: 'Bundled code must not import test or dev code.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     // Playwright requires a fixture's first parameter to be an object pattern.
     files: ['e2e/**'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
