@@ -34,11 +34,12 @@ func sampleWeather(location weather.Location, instant time.Time) sample {
 
 	cloudCover := lo.Clamp(0.45+storminess, 0, 1)
 	dailySwing := dailyCycle * (1 - 0.6*cloudCover)
+	swingAmplitude := min(8*math.Cos(location.Latitude*math.Pi/180), 6)
 	precipitation := max(storminess-0.45, 0) * (5 + 4*computeNoise(location, instant, 11))
 	return sample{
 		instant:       instant,
 		cloudCover:    cloudCover,
-		temperature:   roundToTenth(computeSeasonalMean(location, instant) + 6*dailySwing + 4*computeNoise(location, instant, 190)),
+		temperature:   roundToTenth(computeSeasonalMean(location, instant) + swingAmplitude*dailySwing + 4*computeNoise(location, instant, 190)),
 		precipitation: roundToTenth(precipitation),
 		windSpeed:     roundToTenth(15 + 7*storminess + 4*dailyCycle + 3*computeNoise(location, instant, 31)),
 		humidity:      math.Round(min(58+24*cloudCover-18*dailySwing+6*precipitation, 100)),
