@@ -20,7 +20,7 @@ export function PendingUploadTiles({ uploads }: { uploads: PhotoUploads }) {
         name={fileName}
         onRemove={() => uploads.removeUpload(upload.id)}
       >
-        <Image source={uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
         <SchemeOverrideContext value="dark">
           {upload.errorMessage ? (
             <Touchable
@@ -56,5 +56,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: photoColors.scrim,
   },
-  progress: { alignSelf: 'stretch', height: 6, marginHorizontal: spacing.md },
+  progress: {
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: photoColors.onScrim,
+  },
 });
