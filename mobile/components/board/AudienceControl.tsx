@@ -20,5 +20,5 @@ export function parseAudience(parameter: string | undefined): Audience {
 }
 
 const styles = StyleSheet.create({
-  control: { flexShrink: 1 },
+  control: { flexGrow: 1, flexShrink: 1 },
 });

@@ -40,12 +40,12 @@ export function EmojiPicker({ selectedEmojis, onPress }: EmojiPickerProps) {
 const styles = StyleSheet.create({
   picker: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignSelf: 'flex-start',
     maxWidth: '100%',
     borderRadius: sizes.touchTarget / 2,
   },
   option: {
+    flexShrink: 1,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

@@ -44,7 +44,7 @@ export function ReportCard({ report }: { report: Report }) {
           tone="warning"
           icon="flag"
           title={report.reason}
-          message={`Reported by ${report.reporterName ?? 'someone outside your family'} · ${ageText}`}
+          message={`Reported by ${report.reporterName ?? 'someone outside your family'}\n${ageText}`}
         />
         <View style={styles.buttons}>
           <Button

@@ -15,19 +15,21 @@ export default function BoardScreen() {
   return (
     <Screen scrollable={false}>
       <View style={styles.toolbar}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.2} style={styles.title}>
+        <Text role="heading" variant="title" style={styles.title}>
           Board
         </Text>
-        <AudienceControl
-          value={audience}
-          onChange={(value) => router.setParams({ audience: value })}
-        />
-        <IconButton
-          variant="filled"
-          icon="add"
-          label="New post"
-          onPress={() => router.push(`/posts/new?audience=${audience}`)}
-        />
+        <View style={styles.controls}>
+          <AudienceControl
+            value={audience}
+            onChange={(value) => router.setParams({ audience: value })}
+          />
+          <IconButton
+            variant="filled"
+            icon="add"
+            label="New post"
+            onPress={() => router.push(`/posts/new?audience=${audience}`)}
+          />
+        </View>
       </View>
       {/* The key returns the feed to its top, where the user's new post is. */}
       {audience === 'family' ? (
@@ -42,12 +44,15 @@ export default function BoardScreen() {
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     paddingTop: 14,
     paddingBottom: 6,
     paddingLeft: spacing.lg,
     paddingRight: 14,
   },
-  title: { flexGrow: 1 },
+  // The title takes the spare width, until the controls wrap onto a row of their own.
+  title: { flexGrow: 1000 },
+  controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
 });
