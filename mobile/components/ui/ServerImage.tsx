@@ -27,7 +27,7 @@ export function ServerImage({ path, fallback, ...imageProps }: ServerImageProps)
       source={source}
       recyclingKey={path}
       cachePolicy="memory-disk"
-      alt=""
+      accessibilityLabel=""
       draggable={false}
       onError={() => setFailedAttemptKey(attemptKey)}
       style={StyleSheet.absoluteFill}
