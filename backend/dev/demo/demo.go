@@ -54,6 +54,8 @@ func SeedEmptyDatabase(ctx context.Context, settings config.Config, db *gorm.DB,
 		clock := fakes.NewOffsetClock()
 		clock.SetNow(now)
 		services := fakes.NewServices(clock, io.Discard)
+		// GORM would otherwise take created_at from the clock that db was opened with.
+		tx = tx.Session(&gorm.Session{NowFunc: clock.Now})
 		app, err := server.New(settings, services.BuildDependencies(tx, clock, os.Stderr))
 		if err != nil {
 			return err
