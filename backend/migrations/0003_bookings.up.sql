@@ -32,4 +32,5 @@ CREATE TABLE bookings (
         EXCLUDE USING gist (property_id WITH =, daterange(check_in, check_out) WITH &&)
         WHERE (status = 'confirmed')
 );
-CREATE INDEX ON bookings (property_id, check_out);
+-- check_in lets a date range query reject later bookings without reading their rows.
+CREATE INDEX ON bookings (property_id, check_out, check_in);

@@ -50,7 +50,7 @@ func (s *Service) GetBooking(ctx context.Context, callerID, bookingID uuid.UUID)
 func QueryOverlapping(db *gorm.DB, nights NightRange) gorm.ChainInterface[Booking] {
 	return gorm.G[Booking](db).
 		Where("status = ? AND check_in < ? AND check_out > ?", StatusConfirmed, nights.End, nights.Start).
-		// Implied by maxNightCount. It ends the scan of the (property_id, check_out) index early.
+		// Implied by maxNightCount. It ends the scan of the (property_id, check_out, check_in) index early.
 		Where("check_out < ?", nights.End.AddDays(maxNightCount))
 }
 
