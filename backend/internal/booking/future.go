@@ -24,7 +24,7 @@ func (s *Service) CancelFutureBookings(ctx context.Context, tx *gorm.DB, actor g
 		return 0, err
 	}
 	for _, cancellation := range cancellations {
-		if err := s.storeChange(ctx, tx, cancellation); err != nil {
+		if _, err := s.storeChange(ctx, tx, cancellation); err != nil {
 			return 0, err
 		}
 	}

@@ -55,19 +55,20 @@ func NewService(db *gorm.DB, clock clockwork.Clock, pricer Pricer, rules RuleChe
 // CreateBooking creates a booking with the client's bookingID. When callerID has already created
 // that booking, it is returned as stored, so a save whose response was lost can be repeated.
 func (s *Service) CreateBooking(ctx context.Context, callerID, groupID, bookingID uuid.UUID, input Input) (Booking, error) {
-	saveErr := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	created, saveErr := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) (Booking, error) {
 		change, err := s.prepareCreation(ctx, tx, callerID, groupID, input, database.RowLock)
 		if err != nil {
-			return err
+			return Booking{}, err
 		}
 		change.Next.ID = bookingID
 		return s.applyChange(ctx, tx, change)
 	})
+	if saveErr == nil {
+		return created, nil
+	}
 
 	stored, err := getBooking(ctx, s.db, bookingID)
 	switch {
-	case saveErr == nil:
-		return stored, err
 	case err == nil && stored.CreatorID == callerID:
 		return s.GetBooking(ctx, callerID, bookingID)
 	case database.HasErrorCode(saveErr, pgerrcode.UniqueViolation):
@@ -90,10 +91,7 @@ func (s *Service) UpdateBooking(ctx context.Context, callerID, bookingID uuid.UU
 		if change.Previous.Version != expectedVersion {
 			return Booking{}, apperror.Conflict("Someone changed this stay while you were editing it.")
 		}
-		if err := s.applyChange(ctx, tx, change); err != nil {
-			return Booking{}, err
-		}
-		return getBooking(ctx, tx, bookingID)
+		return s.applyChange(ctx, tx, change)
 	})
 }
 
@@ -111,9 +109,6 @@ func (s *Service) CancelBooking(ctx context.Context, callerID, bookingID uuid.UU
 			return change.Previous, nil
 		}
 		change.Next.Status = StatusCancelled
-		if err := s.applyChange(ctx, tx, change); err != nil {
-			return Booking{}, err
-		}
-		return getBooking(ctx, tx, bookingID)
+		return s.applyChange(ctx, tx, change)
 	})
 }
