@@ -2,9 +2,13 @@
 package database
 
 import (
+	"context"
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -17,7 +21,8 @@ const poolSize = 20
 
 // Open connects to databaseURL. GORM takes created_at and updated_at from clock.
 func Open(databaseURL string, clock clockwork.Clock) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	dialector := postgres.New(postgres.Config{DSN: databaseURL, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(sendUUIDsAsText)}})
+	db, err := gorm.Open(dialector, &gorm.Config{
 		NowFunc: func() time.Time { return clock.Now().UTC().Truncate(time.Microsecond) },
 		// GORM's logger prints bound values, which include tokens. Callers log the returned errors.
 		Logger:                 logger.Discard,
@@ -33,6 +38,14 @@ func Open(databaseURL string, clock clockwork.Clock) (*gorm.DB, error) {
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	return db, nil
+}
+
+// sendUUIDsAsText spares pgx a failed binary encoding and a parse of every uuid.UUID parameter, whose
+// Value method returns a string.
+func sendUUIDsAsText(_ context.Context, connection *pgx.Conn) error {
+	codec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: codec})
+	return nil
 }
 
 // Close closes the connection pool of db.
