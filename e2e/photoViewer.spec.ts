@@ -5,9 +5,7 @@ import { addPhoto, createGroupWithAlbum } from '@/test/server/albums';
 import { expect, test as base } from './support/fixtures';
 import { getVisibleText, pressButton } from './support/interactions';
 import { createPng, getLoadedImages } from './support/photos';
-
-const TOUCH_Y = 400;
-const TOUCH_STEP_COUNT = 10;
+import { dragFingers } from './support/touch';
 
 /** `viewer` shows the first photo of an album of two. */
 const test = base.extend<{ viewer: Page }>({
@@ -23,23 +21,6 @@ const test = base.extend<{ viewer: Page }>({
 
 function getFirstImage(page: Page) {
   return getLoadedImages(page.getByRole('img', { name: /^Photo \d$/ })).first();
-}
-
-/** Moves each finger horizontally, all at once. */
-async function dragFingers(page: Page, ...fingers: { startX: number; endX: number }[]) {
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= TOUCH_STEP_COUNT; step++) {
-    const touchPoints = fingers.map(({ startX, endX }, id) => ({
-      id,
-      x: startX + ((endX - startX) * step) / TOUCH_STEP_COUNT,
-      y: TOUCH_Y,
-    }));
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints,
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('a swipe shows the next photo', async ({ viewer }) => {
