@@ -3059,7 +3059,7 @@ components:
           maximum: 180
     Property:
       type: object
-      required: [id, groupId, name, color, timezone, currentDate, archived, hasBookings]
+      required: [id, groupId, name, color, timezone, currentDate, utcOffsetMinutes, archived, hasBookings]
       properties:
         id:
           $ref: '#/components/schemas/Id'
@@ -3079,6 +3079,9 @@ components:
           format: double
         currentDate:
           $ref: '#/components/schemas/Date'
+        utcOffsetMinutes:
+          type: integer
+          description: The current offset east of UTC, which tells a client when currentDate ends.
         archived:
           type: boolean
         hasBookings:

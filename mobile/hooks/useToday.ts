@@ -1,9 +1,11 @@
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useProperties } from '@/hooks/useProperties';
 import type { Property } from '@/services/api/generated';
-import { addDays, countDaysSince } from '@/utils/dates';
+import { addDays, countMidnights } from '@/utils/dates';
 
-/** Returns the current date at `property`. An offline copy is advanced by its age in days. */
-export function useToday(property: Property): string {
+/** Returns the date that the server reported for `property`, advanced at each midnight there. */
+export function useToday({ currentDate, utcOffsetMinutes }: Property): string {
   const { dataUpdatedAt } = useProperties();
-  return addDays(property.currentDate, countDaysSince(dataUpdatedAt));
+  const nowMs = useCurrentTime();
+  return addDays(currentDate, countMidnights(dataUpdatedAt, nowMs, utcOffsetMinutes));
 }

@@ -54,9 +54,10 @@ export function countDays(startDate: string, endDate: string): number {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
 }
 
-/** Returns how many midnights have passed on the device since `timestampMs`. */
-export function countDaysSince(timestampMs: number): number {
-  return Math.max(countDays(toDeviceDate(timestampMs), toDeviceDate(Date.now())), 0);
+/** Counts the midnights from `startMs` to `endMs` at `offsetMinutes` east of UTC. */
+export function countMidnights(startMs: number, endMs: number, offsetMinutes: number): number {
+  const toDate = (instantMs: number) => toOffsetDateTime(instantMs, offsetMinutes).slice(0, 10);
+  return Math.max(countDays(toDate(startMs), toDate(endMs)), 0);
 }
 
 export function countMonths(startMonth: string, endMonth: string): number {

@@ -90,7 +90,8 @@ components:
         longitude: { type: number, format: double, minimum: -180, maximum: 180 }
     Property:
       type: object
-      required: [id, groupId, name, color, timezone, currentDate, archived, hasBookings]
+      required:
+        [id, groupId, name, color, timezone, currentDate, utcOffsetMinutes, archived, hasBookings]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         groupId: { $ref: '#/components/schemas/Id' }
@@ -100,5 +101,8 @@ components:
         latitude: { type: number, format: double }
         longitude: { type: number, format: double }
         currentDate: { $ref: '#/components/schemas/Date' }
+        utcOffsetMinutes:
+          type: integer
+          description: The current offset east of UTC, which tells a client when currentDate ends.
         archived: { type: boolean }
         hasBookings: { type: boolean, description: True when it can be archived but not deleted. }

@@ -60,16 +60,18 @@ func toInput(body *api.PropertyInput) Input {
 }
 
 func (h *Handler) toAPIProperty(property Property) api.Property {
+	now := h.clock.Now()
 	return api.Property{
-		ID:          property.ID,
-		GroupID:     property.GroupID,
-		Name:        property.Name,
-		Color:       property.Color,
-		Timezone:    property.Timezone.String(),
-		Latitude:    property.Latitude,
-		Longitude:   property.Longitude,
-		CurrentDate: property.GetLocalDate(h.clock.Now()),
-		Archived:    property.Archived,
-		HasBookings: property.HasBookings,
+		ID:               property.ID,
+		GroupID:          property.GroupID,
+		Name:             property.Name,
+		Color:            property.Color,
+		Timezone:         property.Timezone.String(),
+		Latitude:         property.Latitude,
+		Longitude:        property.Longitude,
+		CurrentDate:      property.GetLocalDate(now),
+		UtcOffsetMinutes: property.Timezone.GetOffsetMinutes(now),
+		Archived:         property.Archived,
+		HasBookings:      property.HasBookings,
 	}
 }

@@ -23,6 +23,12 @@ func (z Timezone) ParseLocalDateTime(value string) (time.Time, error) {
 	return z.ToInstant(civil.DateTimeOf(parsed)), nil
 }
 
+// GetOffsetMinutes returns the zone's offset east of UTC at instant.
+func (z Timezone) GetOffsetMinutes(instant time.Time) int {
+	_, offsetSeconds := instant.In(z.Location).Zone()
+	return offsetSeconds / 60
+}
+
 // ToWallTime returns the wall-clock time at instant.
 func (z Timezone) ToWallTime(instant time.Time) civil.DateTime {
 	return civil.DateTimeOf(instant.In(z.Location))

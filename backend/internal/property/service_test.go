@@ -45,6 +45,17 @@ func TestCurrentDateFollowsEachPropertysTimezone(t *testing.T) {
 	assert.Equal(t, []string{"2027-07-31", "2027-08-01"}, actual)
 }
 
+func TestUTCOffsetFollowsDaylightSavingTime(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	group.CreateProperty("Hytta", "Europe/Oslo")
+	group.Server.SetTime("2027-08-01T03:00:00Z")
+
+	actual := listProperties(group)[1].UtcOffsetMinutes
+
+	assert.Equal(t, 120, actual)
+}
+
 func TestUpdateStoresNormalizedDetails(t *testing.T) {
 	t.Parallel()
 	group := testutil.StartGroup(t)
@@ -55,6 +66,7 @@ func TestUpdateStoresNormalizedDetails(t *testing.T) {
 	expected := group.Property
 	expected.Name, expected.Color, expected.Timezone = "Ski Cabin", "#04785a", "Europe/Oslo"
 	expected.Latitude, expected.Longitude = input.Latitude, input.Longitude
+	expected.UtcOffsetMinutes = 60
 	assert.Equal(t, []api.Property{expected}, listProperties(group))
 }
 

@@ -11,6 +11,7 @@ export function buildProperty(overrides: Partial<Property> = {}): Property {
     color: '#2563eb',
     timezone: 'America/Toronto',
     currentDate: TEST_DATE,
+    utcOffsetMinutes: -240,
     archived: false,
     hasBookings: false,
     ...overrides,

@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBooking, buildOtherMemberBooking } from '@/test/builders/booking';
 import { buildGroup } from '@/test/builders/group';
 import { advanceTime } from '@/test/clock';
+import { setDeviceTimeZone } from '@/test/deviceTimeZone';
 import { pressButton } from '@/test/interactions';
 import { mockApi, mockApiError } from '@/test/mockApi';
 import { mockBookings, suspendListBookings } from '@/test/mockBookings';
@@ -81,6 +82,19 @@ test('today advances while the device is offline', async () => {
   await restartApp('/calendar');
 
   expect(await screen.findByLabelText('Today, Monday, July 5, 2027')).toBeOnTheScreen();
+});
+
+test.each([
+  { startTime: '2027-07-02T23:59:30Z', expected: 'Friday, July 2', midnight: 'the device' },
+  { startTime: '2027-07-03T03:59:30Z', expected: 'Saturday, July 3', midnight: 'the property' },
+])('after midnight at $midnight, today is $expected', async ({ startTime, expected }) => {
+  setDeviceTimeZone('UTC');
+  jest.setSystemTime(new Date(startTime));
+  await cacheCalendarAndGoOffline();
+
+  await advanceTime(60_000);
+
+  expect(screen.getByLabelText(`Today, ${expected}, 2027`)).toBeOnTheScreen();
 });
 
 test('a year that is not cached needs a connection', async () => {
