@@ -8,6 +8,7 @@ type DateOptions = { withWeekday?: boolean; withYear?: boolean };
 type NameLength = 'short' | 'long';
 
 const RANGE_SEPARATOR = ' – ';
+const NUMBER_PATTERN = /(\d+)/;
 
 const clockOptions: Intl.DateTimeFormatOptions =
   uses24HourClock === null ? {} : { hourCycle: uses24HourClock ? 'h23' : 'h12' };
@@ -46,7 +47,10 @@ export function formatFullDate(date: string): string {
   return formatValue(date, { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' });
 }
 
-/** "Jul 3 – 7" or "Dec 28 – Jan 3". Hermes has no `Intl.DateTimeFormat.formatRange`. */
+/**
+ * "Jul 3 – 7" or "Dec 28 – Jan 3". Hermes has no `formatRange`, and on iOS its `formatToParts`
+ * mislabels the day in locales such as Hungarian and Japanese.
+ */
 export function formatDateRange(
   startDate: string,
   endDate: string,
@@ -58,13 +62,12 @@ export function formatDateRange(
     return startText + RANGE_SEPARATOR + formatDate(endDate, { withYear });
   }
 
-  const formatter = getFormatter(toIntlOptions({ withYear }));
-  const endParts = formatter.formatToParts(parseAsUtc(endDate));
-  const endDay = endParts.find(({ type }) => type === 'day')?.value;
-  return formatter
-    .formatToParts(parseAsUtc(startDate))
-    .map(({ type, value }) =>
-      type === 'day' && value !== endDay ? value + RANGE_SEPARATOR + endDay : value,
+  // Within one month, the day is the only token that differs.
+  const endTokens = formatDate(endDate, { withYear }).split(NUMBER_PATTERN);
+  return formatDate(startDate, { withYear })
+    .split(NUMBER_PATTERN)
+    .map((token, index) =>
+      token === endTokens[index] ? token : token + RANGE_SEPARATOR + endTokens[index],
     )
     .join('');
 }
