@@ -5,8 +5,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppThemeProvider } from '@/components/app/AppThemeProvider';
 import { QueryProvider } from '@/components/app/QueryProvider';
 import { RootNavigator } from '@/components/app/RootNavigator';
+import { useIconFont } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/Toast';
-import { useRememberLaunchLink } from '@/hooks/useReturnLink';
+import { useRememberIncomingLinks, useRememberLaunchLink } from '@/hooks/useReturnLink';
 import { configureApiClient } from '@/services/api/clientConfig';
 import { trackDeviceState } from '@/services/query/deviceState';
 
@@ -17,7 +18,9 @@ configureApiClient();
 trackDeviceState();
 
 export default function RootLayout() {
+  useIconFont();
   useRememberLaunchLink();
+  useRememberIncomingLinks();
 
   return (
     <GestureHandlerRootView>

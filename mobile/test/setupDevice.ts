@@ -26,7 +26,7 @@ jest.mock('expo', () => ({
 }));
 jest.mock('expo-calendar', () => jest.requireActual('./fakes/calendar').fakeCalendarModule);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock(
   'expo-notifications',
   () => jest.requireActual('./fakes/notifications').fakeNotifications,

@@ -2,6 +2,7 @@ import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { buildAppLink } from '@/utils/appLink';
 
 /** In a browser, offers to open `path` in the installed app instead. */
 export function OpenInAppButton({ path }: { path: string }) {
@@ -12,7 +13,7 @@ export function OpenInAppButton({ path }: { path: string }) {
       variant="secondary"
       icon="phone-portrait-outline"
       label="Open in the phone app"
-      onPress={() => Linking.openURL(`kinstay://${path}`)}
+      onPress={() => Linking.openURL(buildAppLink(path))}
     />
   );
 }

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 
 import { getToneColors, useTheme, type Tone } from '@/theme';
 
@@ -11,6 +12,11 @@ type IconProps = {
   /** Overrides `tone`. */
   color?: string;
 };
+
+/** Loads the icon font at start. The first icon would load it later, and not handle a failure. */
+export function useIconFont(): void {
+  useFonts(Ionicons.font);
+}
 
 /** A decorative icon, hidden from screen readers. */
 export function Icon({ name, size = 20, tone = 'default', color }: IconProps) {

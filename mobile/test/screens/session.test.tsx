@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { Linking } from 'react-native';
 
 import { getCurrentUser } from '@/services/api/generated';
 import { getSessionToken, startSession } from '@/stores/session';
@@ -12,6 +13,11 @@ import { renderApp, restartApp, TEST_SESSION } from '@/test/renderApp';
 import { signInWithCode } from '@/test/signIn';
 
 const unauthenticated = { code: 'unauthenticated', message: 'Please sign in again.' };
+
+async function emitLink(url: string) {
+  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+  await act(async () => listener?.({ url }));
+}
 
 test('the token is kept in the secure store', async () => {
   await renderApp('/', { session: null });
@@ -90,6 +96,16 @@ describe('a link that needs a sign-in', () => {
 
   test('opens in its group after the code', async () => {
     await renderApp('/more?groupId=group-2', { session: null });
+
+    await signInWithCode();
+
+    expect(await screen.findByText('Your account')).toBeOnTheScreen();
+    expect(await findGroupSwitcher('Okafor family')).toBeOnTheScreen();
+  });
+
+  test('opens when it arrived while the sign-in screen was showing', async () => {
+    await renderApp('/', { session: null });
+    await emitLink('kinstay://more?groupId=group-2');
 
     await signInWithCode();
 
