@@ -1,9 +1,10 @@
-import { useQueryClient, type Query } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { useGroups } from '@/hooks/useGroups';
 import type { Group } from '@/services/api/generated';
 import { clearImageCache } from '@/services/media/imageCache';
+import { resetQueriesOutsideGroups } from '@/services/query/groupCache';
 
 /** Erases a group's cached data as soon as the user no longer belongs to it. */
 export function useFormerGroupCleanup(): void {
@@ -15,18 +16,9 @@ export function useFormerGroupCleanup(): void {
     if (!groups) return;
     const groupIds = groups.map((group) => group.id);
     if (previousGroups.current.some((group) => !groupIds.includes(group.id))) {
-      void queryClient.resetQueries({ predicate: (query) => !isKnownReadable(query, groupIds) });
+      void resetQueriesOutsideGroups(queryClient, groupIds);
       void clearImageCache();
     }
     previousGroups.current = groups;
   }, [queryClient, groups]);
-}
-
-/**
- * A query without path parameters belongs to the account. One that names only a booking or a
- * property does not reveal its group, so it is erased too.
- */
-function isKnownReadable(query: Query, groupIds: string[]): boolean {
-  const [{ path }] = query.queryKey as [{ path?: { groupId?: string } }];
-  return !path || groupIds.some((groupId) => groupId === path.groupId);
 }
