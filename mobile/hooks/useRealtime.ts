@@ -5,6 +5,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { invalidateOperations } from '@/services/query/invalidate';
 import { getStaleQueries } from '@/services/realtime/invalidations';
 import { openSocket } from '@/services/realtime/socket';
+import { clearSocketFailures, recordSocketFailure } from '@/stores/connection';
 import { useSessionStore } from '@/stores/session';
 
 /** Refetches queries as the server reports changes, while the app is online in the foreground. */
@@ -16,12 +17,22 @@ export function useRealtime(): void {
 
   useEffect(() => {
     if (!token || !isOnline || !isForeground) return;
-    return openSocket(token, {
-      // Events are not replayed, so anything may have changed while there was no socket.
-      onOpen: () => queryClient.invalidateQueries(),
-      // The server disconnects when a session or a membership ends; this request reveals which.
-      onDisconnect: () => invalidateOperations(queryClient, ['listGroups']),
+    const closeSocket = openSocket(token, {
+      onOpen: () => {
+        clearSocketFailures();
+        // Events are not replayed, so anything may have changed while there was no socket.
+        void queryClient.invalidateQueries();
+      },
+      onDisconnect: () => {
+        recordSocketFailure();
+        // The server disconnects when a session or a membership ends; this request reveals which.
+        void invalidateOperations(queryClient, ['listGroups']);
+      },
       onEvent: (event) => invalidateOperations(queryClient, getStaleQueries(event.type)),
     });
+    return () => {
+      closeSocket();
+      clearSocketFailures();
+    };
   }, [queryClient, token, isOnline, isForeground]);
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsServerUnreachable } from '@/stores/connection';
 import { spacing, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
@@ -10,7 +11,8 @@ import { Text } from './Text';
 export function OfflineNotice() {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  if (isOnline) return null;
+  const isServerUnreachable = useIsServerUnreachable();
+  if (isOnline && !isServerUnreachable) return null;
   return (
     <View
       role="status"
@@ -18,8 +20,8 @@ export function OfflineNotice() {
       style={[styles.notice, { backgroundColor: colors.warningTint }]}
     >
       <Icon name="cloud-offline-outline" size={16} tone="warning" />
-      <Text bold variant="caption" tone="warning">
-        You are offline
+      <Text bold variant="caption" tone="warning" style={styles.text}>
+        {isOnline ? 'Reconnecting… This may be out of date' : 'You are offline'}
       </Text>
     </View>
   );
@@ -33,4 +35,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: 6,
   },
+  text: { flexShrink: 1 },
 });

@@ -9,6 +9,12 @@ import { goOffline, goOnline } from '@/test/network';
 import { emitRealtimeEvent, getSocket } from '@/test/realtime';
 import { renderApp } from '@/test/renderApp';
 
+async function failReconnection() {
+  await act(async () => getSocket().close());
+  await advanceTime(500);
+  await act(async () => getSocket().close());
+}
+
 beforeEach(async () => {
   await renderApp('/properties');
   await screen.findByText('Lake House');
@@ -42,14 +48,28 @@ test('a reconnection fetches what was missed', async () => {
 });
 
 test('the delay doubles after a failed attempt', async () => {
-  getSocket().close();
-  await advanceTime(500);
-  getSocket().close();
+  await failReconnection();
 
   await advanceTime(999);
   expect(FakeWebSocket.instances.size).toBe(0);
   await advanceTime(1);
   expect(FakeWebSocket.instances.size).toBe(1);
+});
+
+test('a single disconnection shows no notice', async () => {
+  await act(async () => getSocket().close());
+
+  expect(screen.queryByText(/Reconnecting/)).not.toBeOnTheScreen();
+});
+
+test('a failed reconnection shows a notice until the socket opens', async () => {
+  await failReconnection();
+  expect(screen.getByText(/Reconnecting/)).toBeOnTheScreen();
+
+  await advanceTime(1000);
+  await act(async () => getSocket().emit('open'));
+
+  expect(screen.queryByText(/Reconnecting/)).not.toBeOnTheScreen();
 });
 
 test('the socket closes offline and reopens as soon as the device is online', async () => {
