@@ -1,7 +1,4 @@
-import { useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { showToast } from '@/components/ui/Toast';
 import { useCancelBooking } from '@/hooks/useBookings';
 import type { BookingEntry } from '@/utils/bookingEntries';
@@ -10,7 +7,6 @@ import { formatMoney } from '@/utils/money';
 import { navigateBack } from '@/utils/navigation';
 
 export function CancelBookingButton({ booking }: { booking: BookingEntry }) {
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const cancelBooking = useCancelBooking();
   const dates = formatDateRange(booking.checkIn, booking.checkOut);
   const { estimate } = booking;
@@ -25,17 +21,13 @@ export function CancelBookingButton({ booking }: { booking: BookingEntry }) {
   }
 
   return (
-    <>
-      <Button variant="danger" label="Cancel stay" onPress={() => setIsDialogOpen(true)} />
-      <ConfirmDialog
-        isOpen={isDialogOpen}
-        title={booking.isOwn ? 'Cancel your stay?' : `Cancel ${booking.userDisplayName}’s stay?`}
-        message={`${dates} at ${booking.property.name} will be free for anyone in the family to book.${chargeText}`}
-        confirmLabel="Yes, cancel"
-        cancelLabel="Keep stay"
-        onConfirm={confirmCancellation}
-        onClose={() => setIsDialogOpen(false)}
-      />
-    </>
+    <ConfirmButton
+      label="Cancel stay"
+      title={booking.isOwn ? 'Cancel your stay?' : `Cancel ${booking.userDisplayName}’s stay?`}
+      message={`${dates} at ${booking.property.name} will be free for anyone in the family to book.${chargeText}`}
+      confirmLabel="Yes, cancel"
+      cancelLabel="Keep stay"
+      onConfirm={confirmCancellation}
+    />
   );
 }

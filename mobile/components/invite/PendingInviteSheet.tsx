@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ShareLink } from '@/components/ui/ShareLink';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +18,6 @@ export function PendingInviteSheet({ invite, onClosed }: PendingInviteSheetProps
   const group = useCurrentGroup();
   const revokeInvite = useRevokeInvite();
   const [isOpen, setIsOpen] = useState(true);
-  const [isConfirming, setIsConfirming] = useState(false);
   const { title, expiryText } = describeInvite(invite);
 
   async function handleRevoke() {
@@ -37,14 +35,12 @@ export function PendingInviteSheet({ invite, onClosed }: PendingInviteSheetProps
         {expiryText}.
       </Text>
       <ShareLink url={invite.url} message={`Join ${group.name} on Kinstay:`} />
-      <Button variant="danger" label="Revoke invite" onPress={() => setIsConfirming(true)} />
-      <ConfirmDialog
-        isOpen={isConfirming}
+      <ConfirmButton
+        label="Revoke invite"
         title="Revoke this invite?"
         message="Its link stops working at once. Anyone who has already joined stays in the family."
         confirmLabel="Revoke"
         onConfirm={handleRevoke}
-        onClose={() => setIsConfirming(false)}
       />
     </Sheet>
   );

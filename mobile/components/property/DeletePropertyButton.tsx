@@ -1,7 +1,4 @@
-import { useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useDeleteProperty } from '@/hooks/useProperties';
@@ -12,7 +9,6 @@ type DeletePropertyButtonProps = { property: Property; onDeleted: () => void };
 /** Deletes `property` after a confirmation, or explains why it cannot be deleted. */
 export function DeletePropertyButton({ property, onDeleted }: DeletePropertyButtonProps) {
   const deleteProperty = useDeleteProperty();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleConfirm() {
     await deleteProperty.mutateAsync({ path: { propertyId: property.id } });
@@ -28,21 +24,13 @@ export function DeletePropertyButton({ property, onDeleted }: DeletePropertyButt
     );
   }
   return (
-    <>
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label="Delete property"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={`Delete ${property.name}?`}
-        message="The property and everything set up for it are deleted for the whole family. This can’t be undone."
-        confirmLabel="Delete"
-        onConfirm={handleConfirm}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmButton
+      icon="trash-outline"
+      label="Delete property"
+      title={`Delete ${property.name}?`}
+      message="The property and everything set up for it are deleted for the whole family. This can’t be undone."
+      confirmLabel="Delete"
+      onConfirm={handleConfirm}
+    />
   );
 }
