@@ -6,6 +6,7 @@ import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const DEFAULT_ICONS = {
   info: 'information-circle',
@@ -26,6 +27,7 @@ type BannerProps = {
 export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], action }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = getToneColors(colors, tone === 'info' ? 'primary' : tone);
+  useErrorAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: background, borderColor: foreground }]}>
       <Icon name={icon} size={22} color={foreground} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, sizes, spacing, useTheme } from '@/theme';
 
 import { Text } from './Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 export type FieldProps = {
   label: string;
@@ -14,6 +15,7 @@ export type FieldProps = {
 
 /** Puts a label above a control, and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useErrorAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text bold variant="label">

@@ -1,5 +1,5 @@
 import { createContext, use, useId, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +26,7 @@ export function Overlay({ isOpen, label, position, onClose, onClosed, children }
   const insets = useSafeAreaInsets();
   const id = useId();
   const parentId = use(ParentIdContext);
-  const { isVisible, handleDismiss } = useModalQueue({ id, parentId, isOpen, onClosed });
+  const { isVisible, hasChild, handleDismiss } = useModalQueue({ id, parentId, isOpen, onClosed });
 
   return (
     <Modal
@@ -35,6 +35,8 @@ export function Overlay({ isOpen, label, position, onClose, onClosed, children }
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
+      // In a browser, a covered modal loses its role, and the child is rendered outside it.
+      aria-hidden={Platform.OS === 'web' && hasChild}
       supportedOrientations={['portrait', 'landscape']}
       visible={isVisible}
       onRequestClose={onClose}

@@ -50,5 +50,5 @@ export function useModalQueue({ id, parentId, isOpen, onClosed }: ModalQueueOpti
 
   useEffect(() => () => removeEntry(id), [id]);
 
-  return { isVisible, handleDismiss };
+  return { isVisible, hasChild, handleDismiss };
 }
