@@ -36,5 +36,11 @@ const styles = StyleSheet.create({
   // The margin makes a browser scroll the error under a focused field into view too.
   text: { fontSize: typography.body.fontSize, ...{ scrollMarginBottom: 56 } },
   // `fieldSizing` makes a browser's field grow with its text, as a phone's does.
-  multiline: { minHeight: 96, textAlignVertical: 'top', ...{ fieldSizing: 'content' } },
+  // `maxHeight` keeps the error under a long text on screen.
+  multiline: {
+    minHeight: 96,
+    maxHeight: 240,
+    textAlignVertical: 'top',
+    ...{ fieldSizing: 'content' },
+  },
 });
