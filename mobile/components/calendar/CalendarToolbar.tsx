@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -15,7 +16,7 @@ import { hasMouse } from '@/utils/pointer';
 type CalendarToolbarProps = {
   period: CalendarPeriod;
   onAdd: () => void;
-  /** The second row. */
+  /** The property filter, which starts the second row. */
   children: ReactNode;
 };
 
@@ -24,38 +25,43 @@ const MODE_OPTIONS = [
   { value: 'year', label: 'Year' },
 ] as const;
 
-/** Below this width at the default text size, Today moves to the second row. */
-const FULL_TITLE_ROW_WIDTH = 390;
+/** From this width at the default text size, the title row fits either Today or the arrows. */
+const MEDIUM_WIDTH = 375;
 
 export function CalendarToolbar({ period, onAdd, children }: CalendarToolbarProps) {
   const { today, mode, month, monthRange, setMode, setMonth } = period;
   const { width, fontScale } = useWindowDimensions();
   const isWide = useIsWideLayout();
-  const hasRoomForToday = width / fontScale >= FULL_TITLE_ROW_WIDTH;
-  const showsToday =
+  const isNarrow = width / fontScale < MEDIUM_WIDTH;
+  const isTodayInTitleRow = isWide || (!isNarrow && !hasMouse);
+  const isCurrentPeriod =
     mode === 'year' ? getYear(month) === getYear(today) : month === getMonth(today);
 
-  const todayButton = !showsToday && (
+  const todayButton = !isCurrentPeriod && (
     <Button variant="link" label="Today" onPress={() => setMonth(getMonth(today))} />
   );
+  const subscribeButton = (
+    <Button variant="link" label="Subscribe" onPress={() => router.navigate('/subscribe')} />
+  );
   const arrows = hasMouse && (
-    <PeriodArrows unit={mode} month={month} monthRange={monthRange} onChange={setMonth} />
+    <PeriodArrows isCompact unit={mode} month={month} monthRange={monthRange} onChange={setMonth} />
   );
 
+  // The second row has one link at a time, which leaves its width to the filter.
   return (
     <>
       <View style={[styles.titleRow, isWide && styles.wideTitleRow]}>
         <PeriodTitle period={period} />
-        {hasRoomForToday && todayButton}
-        {isWide && arrows}
+        {isTodayInTitleRow && todayButton}
+        {!isNarrow && arrows}
         <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
         <IconButton variant="filled" icon="add" label="New stay" onPress={onAdd} />
       </View>
       <View style={styles.filterRow}>
         <View style={styles.filter}>{children}</View>
-        {!hasRoomForToday && todayButton}
+        {isTodayInTitleRow || isCurrentPeriod ? subscribeButton : todayButton}
+        {isNarrow && arrows}
       </View>
-      {!isWide && arrows && <View style={styles.arrowRow}>{arrows}</View>}
     </>
   );
 }
@@ -63,7 +69,6 @@ export function CalendarToolbar({ period, onAdd, children }: CalendarToolbarProp
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginRight: -2 },
   wideTitleRow: { gap: spacing.md },
-  filterRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 48 },
+  filterRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 48 },
   filter: { flex: 1 },
-  arrowRow: { marginHorizontal: -10, marginVertical: -6 },
 });

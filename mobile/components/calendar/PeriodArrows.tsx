@@ -12,10 +12,19 @@ type PeriodArrowsProps = {
   onChange: (month: string) => void;
   /** Shown between the arrows. */
   title?: string;
+  /** Narrows the arrows to what a mouse needs. */
+  isCompact?: boolean;
 };
 
 /** Moves `month` back or forward by one `unit` within `monthRange`. */
-export function PeriodArrows({ unit, month, monthRange, onChange, title }: PeriodArrowsProps) {
+export function PeriodArrows({
+  unit,
+  month,
+  monthRange,
+  onChange,
+  title,
+  isCompact,
+}: PeriodArrowsProps) {
   const monthCount = unit === 'year' ? 12 : 1;
   const previousMonth = addMonths(month, -monthCount);
   const nextMonth = addMonths(month, monthCount);
@@ -28,6 +37,7 @@ export function PeriodArrows({ unit, month, monthRange, onChange, title }: Perio
         label={`Previous ${unit}`}
         disabled={previousMonth < monthRange.firstMonth}
         onPress={() => onChange(previousMonth)}
+        style={isCompact && styles.compactArrow}
       />
       {title ? (
         <Text bold role="heading" style={styles.title}>
@@ -40,6 +50,7 @@ export function PeriodArrows({ unit, month, monthRange, onChange, title }: Perio
         label={`Next ${unit}`}
         disabled={nextMonth > monthRange.lastMonth}
         onPress={() => onChange(nextMonth)}
+        style={isCompact && styles.compactArrow}
       />
     </View>
   );
@@ -47,5 +58,6 @@ export function PeriodArrows({ unit, month, monthRange, onChange, title }: Perio
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  compactArrow: { width: 28, overflow: 'hidden' },
   title: { flex: 1, textAlign: 'center' },
 });

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { PropertyChips } from '@/components/property/PropertyChips';
 import type { Property } from '@/services/api/generated';
 import { setPropertyVisible } from '@/stores/propertyFilter';
@@ -14,7 +12,6 @@ export function PropertyFilter({ properties, visibleProperties }: PropertyFilter
       properties={properties}
       selection={visibleIds}
       onPress={(propertyId) => setPropertyVisible(propertyId, !visibleIds.includes(propertyId))}
-      action={{ label: 'Subscribe', onPress: () => router.push('/subscribe') }}
     />
   );
 }

@@ -14,12 +14,15 @@ type PropertyChipsProps = {
 /** A row with one chip per property, in the property's color. */
 export function PropertyChips({ properties, selection, onPress, action }: PropertyChipsProps) {
   const selectedIds = [selection].flat();
+  const isMultiple = Array.isArray(selection);
+
+  // A single selection wraps, because the selected chip must never be scrolled out of view.
   return (
-    <ChipRow action={action}>
+    <ChipRow overflow={isMultiple ? 'scroll' : 'wrap'} action={action}>
       {properties.map((property) => (
         <Chip
           key={property.id}
-          role={Array.isArray(selection) ? 'checkbox' : 'radio'}
+          role={isMultiple ? 'checkbox' : 'radio'}
           label={property.name}
           color={property.color}
           isSelected={selectedIds.includes(property.id)}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getToneColors, radius, sizes, useTheme, type Tone } from '@/theme';
 
@@ -15,6 +15,7 @@ type IconButtonProps = {
   tone?: Tone;
   iconSize?: number;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 };
 
 /** A button that shows only an icon, plain or on a circle. */
@@ -26,6 +27,7 @@ export function IconButton({
   tone = 'primary',
   iconSize = variant === 'tinted' ? 18 : 24,
   disabled,
+  style,
 }: IconButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = getToneColors(colors, tone);
@@ -34,7 +36,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <View
         style={[
