@@ -22,7 +22,7 @@ export function BookingCard({ booking, titleSuffix, details }: BookingCardProps)
         leading={<MemberAvatar userId={booking.userId} name={booking.userDisplayName} />}
         title={titleSuffix ? `${ownerLabel} · ${titleSuffix}` : ownerLabel}
         subtitle={[...details, booking.property.name].join(' · ')}
-        onPress={() => router.push(`/bookings/${booking.id}`)}
+        onPress={() => router.navigate(`/bookings/${booking.id}`)}
       />
     </ListCard>
   );

@@ -19,7 +19,7 @@ export function BookingDetail({ booking }: { booking: BookingEntry }) {
   const today = useToday(booking.property);
   const refetchQueries = useRefetchActiveQueries();
   const editAction = canEditBooking(group, booking, today)
-    ? { label: 'Edit', onPress: () => router.push(`/bookings/${booking.id}/edit`) }
+    ? { label: 'Edit', onPress: () => router.navigate(`/bookings/${booking.id}/edit`) }
     : undefined;
 
   return (

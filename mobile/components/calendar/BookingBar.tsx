@@ -24,7 +24,7 @@ export function BookingBar({ segment, top, height }: BookingBarProps) {
     <Pressable
       role="button"
       aria-label={describeBooking(booking)}
-      onPress={() => router.push(`/bookings/${booking.id}`)}
+      onPress={() => router.navigate(`/bookings/${booking.id}`)}
       style={({ pressed }) => [
         styles.bar,
         {

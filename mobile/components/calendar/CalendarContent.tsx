@@ -31,14 +31,14 @@ export function CalendarContent({ properties }: { properties: Property[] }) {
   const bookFromDate = useCallback(
     (checkIn: string) => {
       const propertyId = findDefaultProperty(visibleProperties, bookings, checkIn)?.id;
-      router.push({ pathname: '/bookings/new', params: { checkIn, propertyId } });
+      router.navigate({ pathname: '/bookings/new', params: { checkIn, propertyId } });
     },
     [visibleProperties, bookings],
   );
 
   function bookInMonth() {
     const propertyId = visibleProperties.at(0)?.id;
-    router.push({ pathname: '/bookings/new', params: { month, propertyId } });
+    router.navigate({ pathname: '/bookings/new', params: { month, propertyId } });
   }
 
   const toolbar = (

@@ -1,18 +1,18 @@
 import { StyleSheet, Text } from 'react-native';
 
 import { DayButton } from '@/components/calendar/DayButton';
-import type { DayComponentProps } from '@/components/calendar/MonthList';
+import { type DayComponentProps, isOnAdjacentPage } from '@/components/calendar/MonthList';
 import { getRowHeight, MAX_GRID_FONT_SCALE } from '@/components/calendar/monthMetrics';
 import { useMonthViewData } from '@/components/calendar/MonthViewContext';
 import { formatFullDate } from '@/utils/formatDate';
 
 const NUMBER_SIZE = 26;
 
-export function MonthDay({ date, state }: DayComponentProps) {
+export function MonthDay({ date, testID }: DayComponentProps) {
   const { properties, today, colors, onDayPress } = useMonthViewData();
   if (!date) return null;
 
-  const isExtraDay = state === 'disabled';
+  const isExtraDay = isOnAdjacentPage(date.dateString, testID);
   const isToday = date.dateString === today;
   const fullDate = formatFullDate(date.dateString);
 

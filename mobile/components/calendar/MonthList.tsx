@@ -7,8 +7,7 @@ import { countMonths, getFirstDate, getMonth } from '@/utils/dates';
 import { firstWeekday } from '@/utils/firstWeekday';
 import type { MonthRange } from '@/utils/monthRange';
 
-/** `state` is `disabled` for a day of an adjacent month. */
-export type DayComponentProps = { date?: DateData; state?: string };
+export type DayComponentProps = { date?: DateData; testID?: string };
 
 /** `current` is the first date of the page's month. */
 export type OverlayComponentProps = { current: string };
@@ -33,6 +32,14 @@ const listTheme = {
   // A page that is not drawn yet prints an ISO date. `visibility` applies only in a browser.
   'stylesheet.calendar-list.main': { placeholderText: { opacity: 0, visibility: 'hidden' } },
 };
+
+/**
+ * Reports whether a day only completes a week on another month's page, which its `testID` names.
+ * The library's `state` prop omits this for the device's current date.
+ */
+export function isOnAdjacentPage(date: string, testID = ''): boolean {
+  return !testID.includes(`.item_${getMonth(date)}.`);
+}
 
 function EmptyOverlay() {
   return null;

@@ -146,6 +146,17 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
   },
 );
 
+test('a double press on a day opens one form', async () => {
+  const app = await renderApp('/calendar');
+  const day = await screen.findByRole('button', { name: 'Monday, July 12, 2027' });
+
+  fireEvent.press(day);
+  fireEvent.press(day);
+  await pressButton('Close');
+
+  expect(app.getPathname()).toBe('/calendar');
+});
+
 test('another member’s new booking appears on its event', async () => {
   await renderApp('/calendar');
   await screen.findByText('No stays yet — tap a day to book');
@@ -163,4 +174,13 @@ test('a screen reader reaches only the days of the month on screen', async () =>
   await screen.findByText('Stays in August');
 
   expect(screen.getAllByHintText('Books a stay from this day')).toHaveLength(31);
+});
+
+test('a screen reader reaches today once, although the previous month’s page repeats it', async () => {
+  await renderApp('/calendar?month=2027-06');
+
+  await swipeToNextMonth();
+  await screen.findByText('Stays in July');
+
+  expect(screen.getAllByLabelText(/^Today, /)).toHaveLength(1);
 });
