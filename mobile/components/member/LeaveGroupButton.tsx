@@ -1,4 +1,3 @@
-import { showToast } from '@/components/ui/Toast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useCurrentGroup } from '@/hooks/useGroups';
 import { useLeaveGroup } from '@/hooks/useMembers';
@@ -13,7 +12,6 @@ export function LeaveGroupButton() {
 
   async function handleConfirm() {
     await leaveGroup.mutateAsync({ path: { groupId: group.id, userId: user.id } });
-    showToast(`You left ${group.name}`);
   }
 
   return (

@@ -13,7 +13,13 @@ const DURATION_MS = 4000;
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 88;
 
-type Toast = { message: string; tone: 'success' | 'danger' };
+const ICONS = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  danger: 'alert-circle',
+} as const;
+
+type Toast = { message: string; tone: keyof typeof ICONS };
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
@@ -52,10 +58,7 @@ export function ToastHost() {
           { backgroundColor: toast.tone === 'danger' ? colors.danger : colors.text },
         ]}
       >
-        <Icon
-          name={toast.tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
-          color={colors.surface}
-        />
+        <Icon name={ICONS[toast.tone]} color={colors.surface} />
         <Text bold variant="label" color={colors.surface} style={styles.message}>
           {toast.message}
         </Text>

@@ -106,6 +106,15 @@ test('the data of a group is erased when the user is removed from it', async () 
   expect(await readStoredCache()).not.toContain('Lake House');
 });
 
+test('a removed member is told why the group is gone', async () => {
+  await loadProperties();
+  mockApi('listGroups', { items: [] });
+
+  await emitRealtimeEvent('member.updated');
+
+  expect(await screen.findByText('You’re no longer in Lindqvist family')).toBeOnTheScreen();
+});
+
 test('removal from one group keeps the data of another', async () => {
   mockApi('listGroups', { items: [buildGroup(), buildGroup({ id: 'group-2' })] });
   await renderApp('/properties?groupId=group-1');
