@@ -2,7 +2,7 @@ import { addMember, createBooking, createGroupWithProperty } from '@/test/server
 
 import { getBookingBar, selectDates, submitBooking } from './support/calendar';
 import { expect, test } from './support/fixtures';
-import { getVisibleText, pressButton } from './support/interactions';
+import { fillField, getVisibleText, pressButton } from './support/interactions';
 
 test('a booking appears on another member’s open calendar', async ({ openApp }) => {
   const fixture = await createGroupWithProperty();
@@ -55,3 +55,15 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     await expect(getVisibleText(page, 'Sun, Aug 1')).toBeVisible();
   });
 }
+
+test('the error under a long note is scrolled into view', async ({ openApp }) => {
+  const { admin } = await createGroupWithProperty();
+  const viewport = { width: 320, height: 640 };
+  const page = await openApp('/bookings/new', { session: admin, viewport });
+  await selectDates(page, '2027-07-03', '2027-07-07');
+  await fillField(page, 'Note', 'Kayaks. '.repeat(70));
+
+  await pressButton(page, 'Save');
+
+  await expect(getVisibleText(page, /500 characters/)).toBeInViewport();
+});

@@ -52,3 +52,13 @@ test('an unreachable server gives "Needs connection"', async ({ openApp }) => {
 
   await expect(page.getByText('Needs connection')).toBeVisible();
 });
+
+test('requesting a code offline says so without an uncaught error', async ({ openApp }) => {
+  const page = await openApp('/');
+  await fillField(page, 'Email', 'maja@example.com');
+  await page.context().setOffline(true);
+
+  await pressButton(page, 'Email me a code');
+
+  await expect(page.getByText('Needs connection')).toBeVisible();
+});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing, useTheme } from '@/theme';
 
+import { scrollIntoView } from './scrollIntoView';
 import { Text } from './Text';
 import { useErrorAnnouncement } from './useErrorAnnouncement';
 
@@ -23,9 +24,11 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
       </Text>
       {children}
       {error ? (
-        <Text role="alert" accessibilityLiveRegion="polite" variant="label" tone="danger">
-          {error}
-        </Text>
+        <View ref={scrollIntoView}>
+          <Text role="alert" accessibilityLiveRegion="polite" variant="label" tone="danger">
+            {error}
+          </Text>
+        </View>
       ) : null}
       {hint && !error ? (
         <Text variant="label" tone="muted">

@@ -46,7 +46,7 @@ export function Sheet({ title, scrollable = true, footer, children, ...overlayPr
       >
         <GestureDetector gesture={dragGesture}>
           <View style={styles.header}>
-            <Text role="heading" variant="section" numberOfLines={2} style={styles.fill}>
+            <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" tone="muted" onPress={overlayProps.onClose} />
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
   },
   centered: { maxWidth: sizes.dialogWidth, maxHeight: 680, borderRadius: radius.dialog },
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

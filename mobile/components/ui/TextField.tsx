@@ -33,8 +33,7 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
 }
 
 const styles = StyleSheet.create({
-  // The margin makes a browser scroll the error under a focused field into view too.
-  text: { fontSize: typography.body.fontSize, ...{ scrollMarginBottom: 56 } },
+  text: { fontSize: typography.body.fontSize },
   // `fieldSizing` makes a browser's field grow with its text, as a phone's does.
   // `maxHeight` keeps the error under a long text on screen.
   multiline: {
