@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/jonboulle/clockwork"
+	"github.com/klauspost/compress/gzhttp"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
@@ -58,7 +59,12 @@ func New(settings config.Config, deps Dependencies) (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &Server{Handler: router, databaseURL: settings.DatabaseURL, logger: deps.Logger, hub: hub, jobs: features.jobs}, nil
+	// It leaves JPEG files and responses under 1 KiB as they are.
+	compressResponses, err := gzhttp.NewWrapper(gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, err
+	}
+	return &Server{Handler: compressResponses(router), databaseURL: settings.DatabaseURL, logger: deps.Logger, hub: hub, jobs: features.jobs}, nil
 }
 
 // Serve answers requests on listener until ctx ends, then closes the sockets and lets the requests

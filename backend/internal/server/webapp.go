@@ -6,7 +6,6 @@ import (
 	"os"
 	"strings"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"kinstay/internal/apperror"
@@ -20,7 +19,7 @@ const webAppPolicy = "default-src 'self'; style-src 'self' 'unsafe-inline'; img-
 func registerWebApp(router gin.IRouter, webDirectory string) {
 	files := os.DirFS(webDirectory)
 	router.GET("/", func(c *gin.Context) { c.Redirect(http.StatusFound, "/app/") })
-	router.GET("/app/*path", gzip.Gzip(gzip.DefaultCompression), func(c *gin.Context) {
+	router.GET("/app/*path", func(c *gin.Context) {
 		name := strings.TrimPrefix(c.Param("path"), "/")
 		info, err := fs.Stat(files, name)
 		isFile := err == nil && !info.IsDir()

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"os"
 	"path/filepath"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -22,7 +23,7 @@ const (
 func startWebApp(t *testing.T) *testutil.Client {
 	t.Helper()
 	buildDirectory := t.TempDir()
-	for name, content := range map[string]string{"web/index.html": indexHTML, "web/" + bundlePath: "start()", "settings.env": "SECRET"} {
+	for name, content := range map[string]string{"web/index.html": indexHTML, "web/" + bundlePath: strings.Repeat("start();", 200), "settings.env": "SECRET"} {
 		path := filepath.Join(buildDirectory, name)
 		require.NoError(t, os.MkdirAll(filepath.Dir(path), 0o700))
 		require.NoError(t, os.WriteFile(path, []byte(content), 0o600))

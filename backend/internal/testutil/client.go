@@ -85,7 +85,7 @@ func (c *Client) SendRequest(method, path string, header http.Header, body io.Re
 	responseBody, err := io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)
 
-	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, t: t}
+	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, WasCompressed: httpResponse.Uncompressed, t: t}
 	response.assertMatchesContract(request)
 	return response
 }

@@ -22,6 +22,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// WasCompressed reports whether the HTTP client decoded Body from gzip.
+	WasCompressed bool
 
 	t testing.TB
 }
@@ -71,12 +73,9 @@ var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 	return legacy.NewRouter(document)
 })
 
-// assertMatchesContract skips paths outside the contract, and benchmarks, which would time it.
+// assertMatchesContract skips paths outside the contract.
 func (r *Response) assertMatchesContract(request *http.Request) {
 	r.t.Helper()
-	if _, isBenchmark := r.t.(*testing.B); isBenchmark {
-		return
-	}
 	router, err := loadContractRouter()
 	require.NoError(r.t, err)
 	route, pathParams, err := router.FindRoute(request)
