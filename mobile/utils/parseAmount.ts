@@ -3,8 +3,8 @@ import { deviceDecimalSeparator } from '@/utils/region';
 /** `amount` is a decimal string for the API, or empty when `error` says why there is none. */
 type ParsedAmount = { amount: string; error?: string };
 
-/** "$", "US$", "USD", "kr." or "円", but not the "k" of "12k". */
-const CURRENCY_SIGN = String.raw`(?:[A-Z]{0,2}\p{Sc}|\p{L}{2,3}\.?|[R円元원])`;
+/** "$", "US$", "$ US", "USD", "kr." or "円", but not the "k" of "12k". */
+const CURRENCY_SIGN = String.raw`(?:[A-Z]{0,2}\p{Sc}|\p{Sc}\s?[A-Z]{2}|\p{L}{2,3}\.?|[R円元원])`;
 /** Captures the number between currency signs. Nordic and Swiss prices can end in ",-" or ".–". */
 const SIGNED_NUMBER = new RegExp(
   String.raw`^${CURRENCY_SIGN}?\s*([\d.,'’\s]+?)(?:[.,:][-–])?\s*${CURRENCY_SIGN}?$`,
