@@ -11,7 +11,6 @@ import (
 	"kinstay/internal/album"
 	"kinstay/internal/apperror"
 	"kinstay/internal/auth"
-	"kinstay/internal/calendarfeed"
 	"kinstay/internal/content"
 	"kinstay/internal/group"
 	"kinstay/internal/invite"
@@ -25,7 +24,6 @@ import (
 var userDataDeleters = []func(ctx context.Context, tx *gorm.DB, userID uuid.UUID) error{
 	album.DeleteUserData,
 	content.DeleteUserData,
-	calendarfeed.DeleteUserData,
 	invite.DeleteUserData,
 	media.DeleteUserData,
 	notification.DeleteUserData,
@@ -99,10 +97,7 @@ func (s *Service) leaveOrDeleteGroup(ctx context.Context, tx *gorm.DB, membershi
 		_, err := gorm.G[group.Group](tx).Where("id = ?", membership.GroupID).Delete(ctx)
 		return err
 	}
-	if err := group.EndMembership(ctx, tx, membership, s.clock.Now()); err != nil {
-		return err
-	}
-	_, err = s.bookings.CancelFutureBookings(ctx, tx, membership, membership.UserID)
+	_, err = s.endMembership(ctx, tx, membership, membership)
 	return err
 }
 

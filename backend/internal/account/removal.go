@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"kinstay/internal/calendarfeed"
 	"kinstay/internal/database"
 	"kinstay/internal/group"
 	"kinstay/internal/property"
@@ -30,11 +31,19 @@ func (s *Service) RemoveMember(ctx context.Context, callerID, groupID, userID uu
 		if err != nil {
 			return 0, err
 		}
-		if err := group.EndMembership(ctx, tx, member, s.clock.Now()); err != nil {
-			return 0, err
-		}
-		return s.bookings.CancelFutureBookings(ctx, tx, actor, userID)
+		return s.endMembership(ctx, tx, actor, member)
 	})
+}
+
+// endMembership returns how many future bookings it cancelled. tx holds property.LockGroupProperties.
+func (s *Service) endMembership(ctx context.Context, tx *gorm.DB, actor, member group.Membership) (int, error) {
+	if err := group.EndMembership(ctx, tx, member, s.clock.Now()); err != nil {
+		return 0, err
+	}
+	if err := calendarfeed.DeleteFeed(ctx, tx, member); err != nil {
+		return 0, err
+	}
+	return s.bookings.CancelFutureBookings(ctx, tx, actor, member.UserID)
 }
 
 // authorizeRemoval lets a member leave and an admin remove anyone, unless no admin would remain.

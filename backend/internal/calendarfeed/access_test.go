@@ -59,6 +59,18 @@ func TestRemovalEndsTheFeed(t *testing.T) {
 	requestFeed(group, feedURL).RequireError(http.StatusNotFound, "not_found")
 }
 
+func TestRejoiningDoesNotRestoreTheOldURL(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+	oldURL := getFeedURL(group, group.Member)
+	group.RemoveMember(group.Member)
+	group.Server.SetTime("2027-04-01T12:00:00Z")
+
+	group.Member.AcceptInvite(group.CreateShareLink()).RequireStatus(http.StatusOK)
+
+	requestFeed(group, oldURL).RequireError(http.StatusNotFound, "not_found")
+}
+
 func TestAccountDeletionDeletesTheFeed(t *testing.T) {
 	t.Parallel()
 	group := testutil.StartGroup(t)

@@ -36,9 +36,9 @@ func (s *Service) RegenerateFeedURL(ctx context.Context, callerID, groupID uuid.
 	return s.storeNewSecret(ctx, callerID, groupID, clause.OnConflict{UpdateAll: true})
 }
 
-// DeleteUserData deletes the feeds of userID.
-func DeleteUserData(ctx context.Context, tx *gorm.DB, userID uuid.UUID) error {
-	_, err := gorm.G[CalendarFeed](tx).Where("user_id = ?", userID).Delete(ctx)
+// DeleteFeed deletes the feed of member, so that its address stays invalid if they rejoin.
+func DeleteFeed(ctx context.Context, tx *gorm.DB, member group.Membership) error {
+	_, err := gorm.G[CalendarFeed](tx).Where("group_id = ? AND user_id = ?", member.GroupID, member.UserID).Delete(ctx)
 	return err
 }
 
