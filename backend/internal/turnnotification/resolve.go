@@ -28,7 +28,7 @@ func (s *Service) ResolveTurn(ctx context.Context, db *gorm.DB, payload turnPayl
 		GroupID:     rule.Property.GroupID,
 		UserIDs:     pickingGroup.MemberIDs,
 		Title:       "It’s your turn to book " + rule.Property.Name,
-		Body:        fmt.Sprintf("Pick your dates for %s. Your turn ends on %s.", rule.Name, windowEnd),
+		Body:        fmt.Sprintf("Pick your dates for %s. Your turn ends on %s, %s time.", rule.Name, windowEnd, rule.Property.Name),
 		Details:     []string{describeSeason(rule)},
 		Path:        "/seasons/" + rule.ID.String(),
 		ButtonLabel: "Pick your dates",

@@ -83,7 +83,7 @@ func TestEmailHasTheLocalDeadlineTheCapAndALink(t *testing.T) {
 	group.Server.RunJobsAt(windowStart)
 
 	actual := group.Server.GetLastEmail(group.Member.Email).Text
-	require.Contains(t, actual, "Pick your dates for Summer. Your turn ends on Mar 9, 2027 at 9:00 AM.")
+	require.Contains(t, actual, "Pick your dates for Summer. Your turn ends on Mar 9, 2027 at 9:00 AM, Lake House time.")
 	require.Contains(t, actual, "Each person can book up to 7 nights.")
 	require.Contains(t, actual, "/seasons/"+rule.ID.String()+"?groupId="+group.ID.String())
 }
