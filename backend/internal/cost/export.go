@@ -22,6 +22,8 @@ const byteOrderMark = "\ufeff"
 var (
 	exportHeader = []string{"Date", "Member", "Property", "Stay", "Note", "Charge", "Payment", "Currency"}
 	formulaStart = regexp.MustCompile(`^[=+\-@]`)
+	// numericText matches a bank reference or "1/2", which a spreadsheet reads as a number or a date.
+	numericText = regexp.MustCompile(`^\d[\d .,:/-]*$`)
 )
 
 // ListLedgerYears returns the years in which a group has entries, latest first.
@@ -82,19 +84,19 @@ func buildRecord(entry LedgerEntry, propertyNames map[uuid.UUID]string, decimalS
 	}
 	return []string{
 		entry.Date.String(),
-		escapeFormula(entry.UserDisplayName),
-		escapeFormula(propertyName),
+		escapeText(entry.UserDisplayName),
+		escapeText(propertyName),
 		bookingDates,
-		escapeFormula(entry.Note),
+		escapeText(entry.Note),
 		charge,
 		payment,
 		entry.Currency,
 	}
 }
 
-// escapeFormula prefixes an apostrophe to trimmed text that a spreadsheet would evaluate.
-func escapeFormula(value string) string {
-	if formulaStart.MatchString(value) {
+// escapeText prefixes an apostrophe to trimmed text that a spreadsheet would evaluate or convert.
+func escapeText(value string) string {
+	if formulaStart.MatchString(value) || numericText.MatchString(value) {
 		return "'" + value
 	}
 	return value

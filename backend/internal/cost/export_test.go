@@ -63,6 +63,21 @@ func TestExportKeepsAFormulaAsText(t *testing.T) {
 	}
 }
 
+func TestExportKeepsANumericNoteAsText(t *testing.T) {
+	t.Parallel()
+	group := startPricedGroup(t)
+	notes := []string{"004211879300125577", "1/2"}
+	for _, note := range notes {
+		group.recordNotedPayment("2027-03-01", note)
+	}
+
+	actual := group.exportLedger("year=2027")
+
+	for _, note := range notes {
+		assert.Contains(t, actual, ",'"+note+",")
+	}
+}
+
 func TestLedgerYearsAreListedLatestFirst(t *testing.T) {
 	t.Parallel()
 	group := startPricedGroup(t)
