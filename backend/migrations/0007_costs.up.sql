@@ -30,6 +30,7 @@ CREATE TABLE ledger_entries (
     amount     numeric NOT NULL CHECK (amount >= 0),
     date       date NOT NULL,
     note       text NOT NULL,
+    version    integer NOT NULL DEFAULT 1,
     booking_id uuid UNIQUE REFERENCES bookings ON DELETE CASCADE,
     sort_order bigint GENERATED ALWAYS AS IDENTITY,
     CHECK (booking_id IS NULL OR type = 'charge')

@@ -33,7 +33,8 @@ var costRequestBuilders = map[string]requestBuilder{
 		return request{pathValues: []any{group.ID}, body: body}
 	},
 	"updateLedgerEntry": func(group *testutil.Group) request {
-		return request{pathValues: buildLedgerEntryRequest(group).pathValues, body: buildLedgerEntryInput(group)}
+		body := api.LedgerEntryUpdate{Version: 1, LedgerEntryInput: buildLedgerEntryInput(group)}
+		return request{pathValues: buildLedgerEntryRequest(group).pathValues, body: body}
 	},
 	"exportLedger": func(group *testutil.Group) request {
 		return request{pathValues: []any{group.ID}, query: "year=2027"}

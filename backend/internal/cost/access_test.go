@@ -52,7 +52,7 @@ func TestOnlyAFinancialAdminWritesToTheLedger(t *testing.T) {
 
 	for _, actor := range []*testutil.Client{group.Member, group.Admin} {
 		group.PostLedgerEntry(actor, input).RequireStatus(http.StatusForbidden)
-		actor.Put(entryPath, input).RequireStatus(http.StatusForbidden)
+		actor.Put(entryPath, buildFirstCorrection(input)).RequireStatus(http.StatusForbidden)
 		actor.Delete(entryPath).RequireStatus(http.StatusForbidden)
 		actor.Put(group.BuildPath("payment-info"), api.PaymentInfo{Instructions: "Pay me"}).RequireStatus(http.StatusForbidden)
 	}

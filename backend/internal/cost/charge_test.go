@@ -133,7 +133,8 @@ func TestBookingChargeCannotBeChangedInTheLedger(t *testing.T) {
 	group := startPricedGroup(t)
 	group.bookNights(4)
 	path := buildEntryPath(group.ListLedgerEntries(group.Member)[0])
+	correction := buildFirstCorrection(testutil.NewPaymentInput(group.Member, "1"))
 
-	group.financialAdmin.Put(path, testutil.NewPaymentInput(group.Member, "1")).RequireError(http.StatusUnprocessableEntity, "booking_charge")
+	group.financialAdmin.Put(path, correction).RequireError(http.StatusUnprocessableEntity, "booking_charge")
 	group.financialAdmin.Delete(path).RequireError(http.StatusUnprocessableEntity, "booking_charge")
 }

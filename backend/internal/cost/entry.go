@@ -41,13 +41,17 @@ func (s *Service) CreateEntry(ctx context.Context, callerID, groupID, entryID uu
 	return database.RequireRow(ctx, queryEntries(s.db).Where("id = ? AND group_id = ?", entryID, groupID))
 }
 
-// UpdateEntry replaces the details of a payment or a manual charge.
-func (s *Service) UpdateEntry(ctx context.Context, callerID, entryID uuid.UUID, input EntryInput) (LedgerEntry, error) {
-	err := s.changeManualEntry(ctx, callerID, entryID, func(tx *gorm.DB, groupID uuid.UUID) error {
-		entry, err := buildEntry(ctx, tx, groupID, entryID, input)
+// UpdateEntry replaces the details of a payment or a manual charge that is still at expectedVersion.
+func (s *Service) UpdateEntry(ctx context.Context, callerID, entryID uuid.UUID, expectedVersion int, input EntryInput) (LedgerEntry, error) {
+	err := s.changeManualEntry(ctx, callerID, entryID, func(tx *gorm.DB, stored LedgerEntry) error {
+		if stored.Version != expectedVersion {
+			return apperror.Conflict("Someone changed this " + stored.Type + " while you were editing it.")
+		}
+		entry, err := buildEntry(ctx, tx, stored.GroupID, entryID, input)
 		if err != nil {
 			return err
 		}
+		entry.Version = expectedVersion + 1
 		// Select makes GORM write a cleared note, which it would skip as a zero value.
 		_, err = gorm.G[LedgerEntry](tx).Select("*").Where("id = ?", entryID).Updates(ctx, entry)
 		return err
@@ -60,23 +64,28 @@ func (s *Service) UpdateEntry(ctx context.Context, callerID, entryID uuid.UUID, 
 
 // DeleteEntry deletes a payment or a manual charge.
 func (s *Service) DeleteEntry(ctx context.Context, callerID, entryID uuid.UUID) error {
-	return s.changeManualEntry(ctx, callerID, entryID, func(tx *gorm.DB, _ uuid.UUID) error {
+	return s.changeManualEntry(ctx, callerID, entryID, func(tx *gorm.DB, _ LedgerEntry) error {
 		_, err := gorm.G[LedgerEntry](tx).Where("id = ?", entryID).Delete(ctx)
 		return err
 	})
 }
 
-// changeManualEntry is changeLedger for a stored entry that is not a booking's charge.
-func (s *Service) changeManualEntry(ctx context.Context, callerID, entryID uuid.UUID, write func(tx *gorm.DB, groupID uuid.UUID) error) error {
-	stored, err := getEntry(ctx, s.db, entryID)
+// changeManualEntry is changeLedger for an entry that is not a booking's charge. write receives the
+// entry as it is once its row lock is held.
+func (s *Service) changeManualEntry(ctx context.Context, callerID, entryID uuid.UUID, write func(tx *gorm.DB, stored LedgerEntry) error) error {
+	entry, err := getEntry(ctx, s.db, entryID)
 	if err != nil {
 		return err
 	}
-	return s.changeLedger(ctx, callerID, stored.GroupID, func(tx *gorm.DB) error {
-		if stored.BookingID != nil {
+	return s.changeLedger(ctx, callerID, entry.GroupID, func(tx *gorm.DB) error {
+		if entry.BookingID != nil {
 			return apperror.RuleViolation("booking_charge", "", "This charge belongs to a stay. Edit or cancel the stay to change it.")
 		}
-		return write(tx, stored.GroupID)
+		stored, err := database.RequireRow(ctx, gorm.G[LedgerEntry](tx, database.RowLock).Where("id = ?", entryID))
+		if err != nil {
+			return err
+		}
+		return write(tx, stored)
 	})
 }
 
@@ -104,6 +113,7 @@ func buildEntry(ctx context.Context, db *gorm.DB, groupID, entryID uuid.UUID, in
 		Currency: input.Currency,
 		Date:     input.Date,
 		Note:     text.NormalizeLine(input.Note),
+		Version:  1,
 	}, nil
 }
 

@@ -11,6 +11,10 @@ import (
 	"kinstay/internal/testutil"
 )
 
+func buildFirstCorrection(input api.LedgerEntryInput) api.LedgerEntryUpdate {
+	return api.LedgerEntryUpdate{Version: 1, LedgerEntryInput: input}
+}
+
 func TestPaymentKeepsTheDateThatThePayerSaw(t *testing.T) {
 	t.Parallel()
 	group := startPricedGroup(t)
@@ -45,12 +49,24 @@ func TestCorrectionReplacesEveryField(t *testing.T) {
 	date := testutil.ParseDate("2027-02-14")
 
 	correction := api.LedgerEntryInput{UserID: group.Admin.ID, Type: api.LedgerEntryTypeCharge, Amount: "12.5", Currency: "EUR", Date: date}
-	group.financialAdmin.Put(buildEntryPath(entry), correction).RequireStatus(http.StatusOK)
+	group.financialAdmin.Put(buildEntryPath(entry), buildFirstCorrection(correction)).RequireStatus(http.StatusOK)
 
 	expected := api.LedgerEntry{
-		ID: entry.ID, UserID: group.Admin.ID, UserDisplayName: "Maja Berg", Type: api.LedgerEntryTypeCharge, Amount: "12.50", Currency: "EUR", Date: date,
+		ID: entry.ID, UserID: group.Admin.ID, UserDisplayName: "Maja Berg", Type: api.LedgerEntryTypeCharge,
+		Amount: "12.50", Currency: "EUR", Date: date, Version: 2,
 	}
 	assert.Equal(t, []api.LedgerEntry{expected}, group.ListLedgerEntries(group.financialAdmin))
+}
+
+func TestOnlyOneOfSimultaneousCorrectionsIsSaved(t *testing.T) {
+	t.Parallel()
+	group := startPricedGroup(t)
+	path := buildEntryPath(group.recordPayment(group.Member, "100"))
+	correction := buildFirstCorrection(testutil.NewPaymentInput(group.Member, "90"))
+
+	actual := testutil.SendConcurrently(5, func(int) *testutil.Response { return group.financialAdmin.Put(path, correction) })
+
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 4}, actual)
 }
 
 func TestDeletedPaymentLeavesTheLedger(t *testing.T) {

@@ -46,7 +46,7 @@ func (h *Handler) CreateLedgerEntry(ctx context.Context, request api.CreateLedge
 }
 
 func (h *Handler) UpdateLedgerEntry(ctx context.Context, request api.UpdateLedgerEntryRequestObject) (api.UpdateLedgerEntryResponseObject, error) {
-	entry, err := h.service.UpdateEntry(ctx, caller.GetUserID(ctx), request.EntryID, toEntryInput(*request.Body))
+	entry, err := h.service.UpdateEntry(ctx, caller.GetUserID(ctx), request.EntryID, request.Body.Version, toEntryInput(request.Body.LedgerEntryInput))
 	if err != nil {
 		return nil, err
 	}
@@ -97,6 +97,7 @@ func toAPIEntry(entry LedgerEntry) api.LedgerEntry {
 		Currency:        entry.Currency,
 		Date:            entry.Date,
 		Note:            entry.Note,
+		Version:         entry.Version,
 	}
 	if entry.BookingID != nil {
 		result.Booking = &api.ChargedBooking{ID: *entry.BookingID, PropertyID: *entry.PropertyID, CheckIn: entry.Date, CheckOut: *entry.CheckOut}

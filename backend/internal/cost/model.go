@@ -43,6 +43,8 @@ type LedgerEntry struct {
 	Currency string
 	Date     civil.Date
 	Note     string
+	// Version starts at 1 and increases with each correction. A booking's charge does not use it.
+	Version int
 	// BookingID is set on a booking's charge, whose Date is the check-in.
 	BookingID *uuid.UUID
 	// SortOrder orders the entries of one date by creation.

@@ -86,6 +86,7 @@ export function LedgerEntryList({ userId, children }: LedgerEntryListProps) {
         <EditEntrySheet
           key={editor.key}
           entry={editor.item}
+          refetchEntries={entriesQuery.refetch}
           isOpen={editor.isOpen}
           onClose={editor.close}
         />

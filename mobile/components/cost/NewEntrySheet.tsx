@@ -54,9 +54,12 @@ export function NewEntrySheet({
   async function saveEntry(values: EntryFormValues) {
     const body = toEntryInput(values);
     const isRetry = createEntry.status !== 'idle';
-    await createEntry.mutateAsync({ path: { groupId }, body: { ...body, id: entryId } });
+    const { version } = await createEntry.mutateAsync({
+      path: { groupId },
+      body: { ...body, id: entryId },
+    });
     // The server may have kept an earlier attempt, which lacks the edits made since.
-    if (isRetry) await updateEntry.mutateAsync({ path: { entryId }, body });
+    if (isRetry) await updateEntry.mutateAsync({ path: { entryId }, body: { ...body, version } });
     showToast(entryTypeDetails[type].createdMessage);
   }
 

@@ -56,6 +56,7 @@ export function buildPayment(overrides: Partial<LedgerEntry> = {}): LedgerEntry 
     currency: 'USD',
     date: '2027-03-20',
     note: 'Bank transfer',
+    version: 1,
     ...overrides,
   };
 }
