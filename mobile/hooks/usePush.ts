@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { isPermanentError } from '@/services/api/errors';
 import { registerDeviceMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import {
   getPushPermission,
@@ -11,8 +12,6 @@ import {
   watchPushToken,
 } from '@/services/push';
 import { selectGroup } from '@/stores/session';
-
-const MAX_REGISTRATION_RETRY_COUNT = 5;
 
 const permissionOptions = queryOptions({
   queryKey: ['pushPermission'],
@@ -41,7 +40,8 @@ export function useDeviceRegistration(): void {
   const isOnline = useIsOnline();
   const { mutate: registerDevice } = useMutation({
     ...registerDeviceMutation(),
-    retry: MAX_REGISTRATION_RETRY_COUNT,
+    // Until this succeeds, the token may belong to an account that signed out offline.
+    retry: (_failureCount, error) => !isPermanentError(error),
   });
 
   useEffect(() => {

@@ -63,7 +63,8 @@ export function watchPushTaps(onTap: (path: string) => void): () => void {
 
 /** Clears delivered pushes and revokes the token, which the server keeps after an offline sign-out. */
 export async function unregisterPush(): Promise<void> {
-  if ((await getPushPermission()) !== 'granted') return;
+  // The permission is not consulted, because a token outlives it and it can be granted again.
+  if (isRunningInExpoGo()) return;
   await Notifications.dismissAllNotificationsAsync();
   await Notifications.unregisterForNotificationsAsync();
 }

@@ -7,7 +7,7 @@ import { buildNotificationSettings } from '@/test/builders/notificationSettings'
 import { advanceTime } from '@/test/clock';
 import { fakeNotifications } from '@/test/fakes/notifications';
 import { pressButton } from '@/test/interactions';
-import { mockApi } from '@/test/mockApi';
+import { mockApi, mockApiError } from '@/test/mockApi';
 import { renderApp, restartApp } from '@/test/renderApp';
 
 const PROMPT_TITLE = 'Don’t miss your turn';
@@ -107,6 +107,28 @@ test('a changed token is registered', async () => {
   await act(async () => fakeNotifications.emitToken('new-token'));
 
   await waitFor(() => expect(registerDevice).toHaveBeenCalledWith(buildRegistration('new-token')));
+});
+
+test('the token is registered after a long server outage', async () => {
+  fakeNotifications.status = 'granted';
+  mockApiError('registerDevice', 503, { code: 'unavailable', message: 'Try again later.' });
+  await renderApp('/notifications');
+  await waitFor(() => expect(fakeNotifications.getDevicePushTokenAsync).toHaveBeenCalled());
+  await advanceTime(120_000);
+
+  const registerDevice = mockApi('registerDevice', undefined);
+  await advanceTime(30_000);
+
+  expect(registerDevice).toHaveBeenCalledWith(buildRegistration('device-token'));
+});
+
+test('sign-out revokes the token even after the permission was withdrawn', async () => {
+  fakeNotifications.status = 'denied';
+  await renderApp('/notifications');
+
+  await act(async () => endSession());
+
+  await waitFor(() => expect(fakeNotifications.unregisterForNotificationsAsync).toHaveBeenCalled());
 });
 
 test('sign-out revokes the token and clears delivered pushes', async () => {
