@@ -75,10 +75,12 @@ export function PickingOrder({ rule, property, members }: LoadedRule) {
 
 /** Lists the members whom the row's title leaves out. */
 function listUnnamedMembers(group: PickingGroup, members: Member[], currentUserId: string) {
+  // Whole words are compared, because "The Johnsons" does not name John.
+  const titleWords = group.name.split(/[\s,&+/]+/);
   return members
     .filter(({ userId }) => group.memberIds.includes(userId) && userId !== currentUserId)
     .map((member) => getShortName(member, members))
-    .filter((name) => !group.name.includes(name));
+    .filter((name) => !name.split(' ').every((word) => titleWords.includes(word)));
 }
 
 function describeWindow(group: PickingGroup, memberNights: MemberNights[], today: string): string {

@@ -64,6 +64,15 @@ test('a group lists the members whom its name leaves out', async () => {
   expect(await screen.findByText('With Elin')).toBeOnTheScreen();
 });
 
+test('a member whose name is only part of a word in the group’s name is listed', async () => {
+  const pickingGroup = buildPickingGroup({ name: 'The Perssons', memberIds: ['user-2'] });
+  mockBookingRule({ pickingGroups: [pickingGroup] });
+
+  await renderApp(SEASON_URL);
+
+  expect(await screen.findByText('With Per')).toBeOnTheScreen();
+});
+
 test('every member’s nights are listed, most first', async () => {
   await renderApp(SEASON_URL);
 
