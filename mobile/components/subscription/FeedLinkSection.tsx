@@ -1,7 +1,4 @@
-import { useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { CopyButton } from '@/components/ui/CopyButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -15,7 +12,6 @@ import { useCurrentGroup } from '@/hooks/useGroups';
 export function FeedLinkSection({ feedUrl }: { feedUrl: string }) {
   const group = useCurrentGroup();
   const regenerateFeed = useRegenerateCalendarFeed();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function replaceLink() {
     await regenerateFeed.mutateAsync({ path: { groupId: group.id } });
@@ -34,14 +30,13 @@ export function FeedLinkSection({ feedUrl }: { feedUrl: string }) {
         Calendar apps can take up to a day to show a change. Anyone with your link can read the
         stays, so get a new one if it has been passed on.
       </Text>
-      <Button variant="link" label="Get a new link" onPress={() => setIsConfirming(true)} />
-      <ConfirmDialog
-        isOpen={isConfirming}
+      <ConfirmButton
+        variant="link"
+        label="Get a new link"
         title="Get a new link?"
         message="Your old link stops working. Calendars that use it stop updating until you add the new one."
         confirmLabel="Replace link"
         onConfirm={replaceLink}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );
