@@ -65,6 +65,7 @@ export function PickingGroupList({
             <PickingGroupCard
               group={group}
               index={index}
+              otherGroups={schedule.pickingGroups.filter(({ id }) => id !== group.id)}
               members={members}
               errors={errors?.[index]}
               isExpanded={group.id === expandedId || Boolean(errors?.[index])}

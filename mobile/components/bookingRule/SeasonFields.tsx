@@ -36,7 +36,7 @@ export function SeasonFields({ form, property }: SeasonFieldsProps) {
         control={control}
         name="name"
         label="Season name"
-        placeholder="Summer"
+        selectTextOnFocus
         hint={`A busy time of year at ${property.name}.`}
       />
       <View style={styles.dates}>

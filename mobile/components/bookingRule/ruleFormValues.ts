@@ -18,7 +18,7 @@ const DEFAULT_DAYS_PER_WINDOW = 7;
 export function createRuleFormValues(today: string): RuleFormValues {
   const year = getYear(today) + (today < `${getYear(today)}-06-01` ? 0 : 1);
   return {
-    name: '',
+    name: `Summer ${year}`,
     seasonStart: `${year}-06-01`,
     seasonEnd: `${year}-08-31`,
     maxNightsPerPerson: '',

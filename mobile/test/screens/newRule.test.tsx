@@ -88,6 +88,12 @@ test('one window can be changed by itself', async () => {
   ]);
 });
 
+test('a new season is named after its suggested dates', async () => {
+  await renderApp(EDITOR_URL);
+
+  expect(await saveRule()).toMatchObject({ name: 'Summer 2028', seasonStart: '2028-06-01' });
+});
+
 test('the editor names the members who have no group', async () => {
   await renderApp(EDITOR_URL);
 
