@@ -1368,12 +1368,13 @@ paths:
     put:
       operationId: updateLedgerEntry
       summary: Correct an entry (financial admin). A booking's charge fails with `booking_charge`.
+      description: A stale `version` fails with 409.
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/LedgerEntryInput'
+              $ref: '#/components/schemas/LedgerEntryUpdate'
       responses:
         '200':
           description: The corrected entry.
@@ -2867,10 +2868,17 @@ components:
           required: [id]
           properties:
             id: {$ref: '#/components/schemas/Id'}
+    LedgerEntryUpdate:
+      allOf:
+        - $ref: '#/components/schemas/LedgerEntryInput'
+        - type: object
+          required: [version]
+          properties:
+            version: {type: integer, description: The version that the edit started from.}
     LedgerEntry:
       description: A booking's charge has `booking`, and is dated on its check-in day.
       type: object
-      required: [id, userId, userDisplayName, type, amount, currency, date, note]
+      required: [id, userId, userDisplayName, type, amount, currency, date, note, version]
       properties:
         id:
           $ref: '#/components/schemas/Id'
@@ -2888,6 +2896,8 @@ components:
           $ref: '#/components/schemas/Date'
         note:
           type: string
+        version:
+          type: integer
         booking:
           $ref: '#/components/schemas/ChargedBooking'
     ChargedBooking:

@@ -6,6 +6,9 @@ import type { Balance } from '@/services/api/generated';
 import { spacing } from '@/theme';
 import { formatMoney, getAbsoluteAmount, getAmountSign } from '@/utils/money';
 
+/** A longer amount does not fit a small phone in `brand` type, and a browser cannot shrink text. */
+const MAX_BRAND_AMOUNT_LENGTH = 8;
+
 type BalanceCardProps = { balances: Balance[]; debtLabel: string; creditLabel: string };
 
 /** Summarizes a ledger in each of its currencies. An empty ledger has no card. */
@@ -20,7 +23,7 @@ export function BalanceCard({ balances, debtLabel, creditLabel }: BalanceCardPro
             {labelsBySign[getAmountSign(amount)]}
           </Text>
           <Text
-            variant="brand"
+            variant={getAbsoluteAmount(amount).length > MAX_BRAND_AMOUNT_LENGTH ? 'title' : 'brand'}
             tone={getAmountSign(amount) < 0 ? 'success' : 'default'}
             numberOfLines={1}
             adjustsFontSizeToFit
