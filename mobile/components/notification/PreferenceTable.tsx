@@ -87,7 +87,7 @@ function PreferenceRow({ preference: { event, ...savedChannels }, canPush }: Pre
 
 function SwitchCell(props: ComponentProps<typeof Switch>) {
   return (
-    <View style={[styles.cell, styles.switchCell]}>
+    <View style={[styles.cell, styles.switchCell, props.disabled && styles.disabled]}>
       {/* Extends the touch target of the switch to the whole cell. */}
       <Pressable
         aria-hidden
@@ -108,4 +108,6 @@ const styles = StyleSheet.create({
   cells: { flexDirection: 'row', marginRight: -spacing.md },
   cell: { width: COLUMN_WIDTH, flexDirection: 'row', justifyContent: 'center' },
   switchCell: { paddingVertical: spacing.md },
+  // A switch with custom colors looks the same disabled as off, except on iOS.
+  disabled: { opacity: 0.5 },
 });
