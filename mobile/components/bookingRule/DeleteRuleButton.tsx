@@ -1,7 +1,4 @@
-import { useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { showToast } from '@/components/ui/Toast';
 import { useDeleteBookingRule } from '@/hooks/useBookingRules';
 import type { BookingRule } from '@/services/api/generated';
@@ -9,7 +6,6 @@ import { navigateBack } from '@/utils/navigation';
 
 export function DeleteRuleButton({ rule }: { rule: BookingRule }) {
   const deleteRule = useDeleteBookingRule();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleConfirm() {
     await deleteRule.mutateAsync({ path: { ruleId: rule.id } });
@@ -18,21 +14,14 @@ export function DeleteRuleButton({ rule }: { rule: BookingRule }) {
   }
 
   return (
-    <>
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label="Delete season"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={`Delete ${rule.name}?`}
-        message="Anyone can then book these dates, with no turns and no limit. Stays already booked are kept."
-        confirmLabel="Delete"
-        onConfirm={handleConfirm}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmButton
+      variant="danger"
+      icon="trash-outline"
+      label="Delete season"
+      title={`Delete ${rule.name}?`}
+      message="Anyone can then book these dates, with no turns and no limit. Stays already booked are kept."
+      confirmLabel="Delete"
+      onConfirm={handleConfirm}
+    />
   );
 }
