@@ -58,7 +58,7 @@ func (h *Handler) RevokeCommunityInvite(ctx context.Context, request api.RevokeC
 }
 
 func (h *Handler) PreviewCommunityInvite(ctx context.Context, request api.PreviewCommunityInviteRequestObject) (api.PreviewCommunityInviteResponseObject, error) {
-	preview, err := h.service.PreviewInvite(ctx, request.Token)
+	preview, err := h.service.PreviewInvite(ctx, caller.GetUserID(ctx), request.Token)
 	return api.PreviewCommunityInvite200JSONResponse(preview), err
 }
 

@@ -37,17 +37,22 @@ func (s *Service) RevokeInvite(ctx context.Context, callerID, groupID uuid.UUID)
 }
 
 // PreviewInvite describes the unexpired invite with token.
-func (s *Service) PreviewInvite(ctx context.Context, token string) (InvitePreview, error) {
-	return s.getInvitePreview(ctx, s.db, token)
+func (s *Service) PreviewInvite(ctx context.Context, callerID uuid.UUID, token string) (InvitePreview, error) {
+	return s.getInvitePreview(ctx, s.db, callerID, token)
 }
 
-func (s *Service) getInvitePreview(ctx context.Context, db *gorm.DB, token string) (InvitePreview, error) {
+// getInvitePreview also treats an invite as expired for a user who was removed from the inviting group
+// after its creation. They could otherwise rejoin the community through a group of their own.
+func (s *Service) getInvitePreview(ctx context.Context, db *gorm.DB, callerID uuid.UUID, token string) (InvitePreview, error) {
 	preview, err := database.FindRow(ctx, gorm.G[InvitePreview](db).Raw(`
 		SELECT community_id, communities.name AS community_name, groups.name AS inviter_group_name
 		FROM community_invites
 		JOIN groups ON groups.id = group_id
 		JOIN communities ON communities.id = community_id
-		WHERE token = ? AND expires_at > ?`, token, s.clock.Now()))
+		WHERE token = ? AND expires_at > ? AND NOT EXISTS (
+			SELECT FROM memberships
+			WHERE memberships.group_id = groups.id AND user_id = ? AND removed_at >= expires_at - make_interval(secs => ?))`,
+		token, s.clock.Now(), callerID, inviteLifetime.Seconds()))
 	if err != nil {
 		return InvitePreview{}, err
 	}

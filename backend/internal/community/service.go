@@ -66,7 +66,7 @@ func (s *Service) JoinCommunity(ctx context.Context, callerID, groupID uuid.UUID
 		if err != nil {
 			return err
 		}
-		invite, err := s.getInvitePreview(ctx, tx, token)
+		invite, err := s.getInvitePreview(ctx, tx, callerID, token)
 		if err != nil {
 			return err
 		}

@@ -59,6 +59,20 @@ func TestPreviewDescribesAnInviteWithoutJoining(t *testing.T) {
 	assert.Nil(t, otherGroup.GetCommunity(otherGroup.Admin))
 }
 
+func TestRemovedMemberNeedsAnInviteCreatedAfterTheRemoval(t *testing.T) {
+	t.Parallel()
+	group := startGroupInCommunity(t)
+	otherGroup := group.Server.CreateOtherGroup()
+	otherGroup.Admin.AcceptInvite(group.CreateShareLink()).RequireStatus(http.StatusOK)
+	olderInvite := group.CreateCommunityInvite()
+
+	group.RemoveMember(otherGroup.Admin)
+	group.Server.Clock.Advance(time.Minute)
+
+	otherGroup.PutCommunity(olderInvite).RequireError(http.StatusUnprocessableEntity, "invite_expired")
+	otherGroup.PutCommunity(group.CreateCommunityInvite()).RequireStatus(http.StatusNoContent)
+}
+
 func TestEndedInviteIsRefusedAsExpired(t *testing.T) {
 	t.Parallel()
 	endInviteFuncs := map[string]func(group *testutil.Group){
