@@ -352,7 +352,7 @@ paths:
           $ref: '#/components/responses/Failure'
     post:
       operationId: createPost
-      summary: Write a post. Repeating the request with the same `id` returns the first result.
+      summary: Write a post. Repeating the request with the same `id` returns the first result, or 409 if `audience` differs.
       requestBody:
         required: true
         content:
@@ -2984,7 +2984,7 @@ components:
           type: string
         reporterName:
           type: string
-          description: Absent for a reporter from another group.
+          description: Absent for a reporter from another group, and when the caller is the `author`.
         createdAt:
           type: string
           format: date-time

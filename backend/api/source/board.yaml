@@ -20,7 +20,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: createPost
-      summary: Write a post. Repeating the request with the same `id` returns the first result.
+      summary: Write a post. Repeating the request with the same `id` returns the first result, or 409 if `audience` differs.
       requestBody:
         required: true
         content:

@@ -104,7 +104,9 @@ components:
         body: { type: string }
         photoKeys: { type: array, items: { $ref: '#/components/schemas/StorageKey' } }
         reason: { type: string }
-        reporterName: { type: string, description: Absent for a reporter from another group. }
+        reporterName:
+          type: string
+          description: Absent for a reporter from another group, and when the caller is the `author`.
         createdAt: { type: string, format: date-time }
     BlockedUser:
       type: object

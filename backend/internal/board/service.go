@@ -2,6 +2,7 @@ package board
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -59,7 +60,15 @@ func (s *Service) CreatePost(ctx context.Context, callerID, groupID, postID uuid
 		if err := insertPost(ctx, tx, post, input.PhotoKeys); err != nil {
 			return Post{}, err
 		}
-		return database.RequireRow(ctx, queryPosts(tx, callerID).Where("id = ? AND group_id = ? AND author_id = ?", postID, groupID, callerID))
+		stored, err := database.RequireRow(ctx, queryPosts(tx, callerID).Where("id = ? AND group_id = ? AND author_id = ?", postID, groupID, callerID))
+		if err != nil {
+			return Post{}, err
+		}
+		// The app applies a retry's edits to the stored post, which would show them to the wrong audience.
+		if stored.getAudience() != audience {
+			return Post{}, apperror.Conflict(fmt.Sprintf("Your first try reached the %s board after all. To move it, delete it there and post again.", stored.getAudience()))
+		}
+		return stored, nil
 	})
 }
 

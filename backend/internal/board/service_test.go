@@ -86,6 +86,17 @@ func TestRepeatedCreationStoresOnePost(t *testing.T) {
 	assert.Equal(t, []string{"The dock is in"}, group.ListPostBodies(group.Admin, api.AudienceFamily))
 }
 
+func TestRepeatedCreationForAnotherAudienceIsRefused(t *testing.T) {
+	t.Parallel()
+	group, _ := testutil.StartLinkedGroups(t)
+	creation := testutil.NewPostCreation(api.AudienceCommunity, "We are away in July")
+	group.CreatePost(group.Member, creation)
+
+	creation.Audience = api.AudienceFamily
+
+	group.Member.Post(group.BuildPath("posts"), creation).RequireStatus(http.StatusConflict)
+}
+
 func TestCreationWithAnotherUsersPostIDRevealsNothing(t *testing.T) {
 	t.Parallel()
 	group := testutil.StartGroup(t)

@@ -29,7 +29,7 @@ type Report struct {
 // OpenReport is a report with the reported item, as an admin sees it.
 type OpenReport struct {
 	Report
-	// ReporterName is nil for a reporter from another group.
+	// ReporterName is nil for a reporter from another group, and for an admin who is the item's author.
 	ReporterName *string
 	Author       content.Author `gorm:"serializer:json"`
 	Body         string

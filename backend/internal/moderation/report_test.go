@@ -47,6 +47,17 @@ func TestCommunityReportGoesToTheAuthorsGroupWithoutTheReportersName(t *testing.
 	assert.Nil(t, actual[0].ReporterName)
 }
 
+func TestReportedAdminDoesNotLearnTheReportersName(t *testing.T) {
+	t.Parallel()
+	group := testutil.StartGroup(t)
+
+	group.Member.ReportItem(group.CreateFamilyPost(group.Admin, "Who left the dishes?"))
+
+	actual := group.ListReports()
+	require.Len(t, actual, 1)
+	assert.Nil(t, actual[0].ReporterName)
+}
+
 func TestReportHidesAnItemOnlyFromTheReporter(t *testing.T) {
 	t.Parallel()
 	group := testutil.StartGroup(t)
