@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { shareFile } from './shareFile';
+import { deleteSharedFiles, shareFile } from './shareFile';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -15,4 +15,13 @@ test('the share sheet gets a file with the latest content under that name', asyn
   expect(uri).toMatch(/\/ledger\.csv$/);
   expect(options).toEqual({ mimeType: 'text/csv' });
   expect(await new File(uri).text()).toBe('Sjøhytta');
+});
+
+test('deleteSharedFiles removes the copy of a shared file', async () => {
+  await shareFile({ name: 'ledger.csv', mimeType: 'text/csv', content: 'Sjøhytta' });
+
+  await deleteSharedFiles();
+
+  const [uri] = jest.mocked(shareAsync).mock.calls[0];
+  expect(new File(uri).exists).toBe(false);
 });

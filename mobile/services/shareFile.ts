@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 export type SharedFile = {
@@ -8,11 +8,19 @@ export type SharedFile = {
   content: string | Uint8Array<ArrayBuffer>;
 };
 
+const DIRECTORY_NAME = 'shared-files';
+
 /** Opens the system share sheet with a file. iOS cannot present it while a sheet is closing. */
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
   // The file stays in the cache, because an Android app may read it after the sheet has closed.
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, DIRECTORY_NAME, name);
+  file.create({ intermediates: true, overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType });
+}
+
+/** Deletes the copies that `shareFile` left in the cache. */
+export async function deleteSharedFiles(): Promise<void> {
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
 }

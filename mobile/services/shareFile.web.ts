@@ -11,3 +11,6 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
+
+/** A download leaves no copy with the app. */
+export async function deleteSharedFiles(): Promise<void> {}
