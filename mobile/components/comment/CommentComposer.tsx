@@ -25,9 +25,15 @@ export function CommentComposer({ draft }: { draft: CommentDraft }) {
     <View style={styles.composer}>
       {draft.parent && (
         <View style={styles.replyRow}>
-          <Text variant="label" tone="muted" numberOfLines={1} style={styles.fill}>
-            Replying to {draft.parent.author.displayName}
-          </Text>
+          <View style={styles.fill}>
+            <Text bold variant="label" numberOfLines={1}>
+              Replying to {draft.parent.author.displayName}
+            </Text>
+            {/* Quoted because the keyboard may cover the comment itself. */}
+            <Text variant="label" tone="muted" numberOfLines={2}>
+              “{draft.parent.body}”
+            </Text>
+          </View>
           <IconButton
             icon="close"
             iconSize={20}
@@ -71,7 +77,7 @@ export function CommentComposer({ draft }: { draft: CommentDraft }) {
 const styles = StyleSheet.create({
   composer: { gap: spacing.xs },
   fill: { flex: 1 },
-  replyRow: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.md },
+  replyRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.xs },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   input: {
     minHeight: sizes.touchTarget,

@@ -17,7 +17,7 @@ export function LeaveCommunityButton({ community }: { community: Community }) {
     <ConfirmButton
       label="Leave community"
       title={`Leave ${community.name}?`}
-      message="Your whole family stops seeing the other families’ posts. Your family’s own community posts move to its family board."
+      message="Your whole family stops seeing the other families’ posts. Your family’s own community posts move to its family board. Comments stay where they were written."
       confirmLabel="Leave"
       onConfirm={handleLeave}
     />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useAgeText } from '@/hooks/useAgeText';
+import { useCurrentGroup } from '@/hooks/useGroups';
 import type { Author } from '@/services/api/generated';
 
 type BylineProps = {
@@ -14,7 +15,14 @@ type BylineProps = {
 /** Who wrote a post or a comment, and when. */
 export function Byline({ item, showsGroupName, isCompact }: BylineProps) {
   const ageText = useAgeText(item.createdAt);
-  const details = [showsGroupName && item.author.groupName, ageText, item.edited && 'Edited'];
+  const { groupName } = item.author;
+  // A post keeps the comments of other groups after its group has left their community.
+  const isFromOtherGroup = useCurrentGroup().name !== groupName;
+  const details = [
+    (showsGroupName || isFromOtherGroup) && groupName,
+    ageText,
+    item.edited && 'Edited',
+  ];
   return (
     <View style={styles.byline}>
       <Text bold variant={isCompact ? 'label' : 'body'} numberOfLines={2}>

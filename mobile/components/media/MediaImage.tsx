@@ -17,7 +17,7 @@ type MediaImageProps = {
   style: StyleProp<ViewStyle>;
 };
 
-/** An uploaded photo, on a plain tile until it has loaded. */
+/** An uploaded photo, on a plain tile. Its thumbnail shows until a `size` of `full` has loaded. */
 export function MediaImage({
   storageKey,
   size = 'thumbnail',
@@ -32,10 +32,13 @@ export function MediaImage({
       style={[styles.tile, { backgroundColor: colors.border }, style]}
     >
       <ServerImage
-        path={getMediaPath(storageKey, size)}
+        path={getMediaPath(storageKey, 'thumbnail')}
         contentFit={contentFit}
         fallback={<Icon name="cloud-offline-outline" size={24} tone="muted" />}
       />
+      {size === 'full' && (
+        <ServerImage path={getMediaPath(storageKey, size)} contentFit={contentFit} />
+      )}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { showErrorToast } from '@/components/ui/showErrorToast';
 import { showToast } from '@/components/ui/Toast';
 import { useAgeText } from '@/hooks/useAgeText';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useResolveReport } from '@/hooks/useReports';
 import type { Report, ReportResolution } from '@/services/api/generated';
 import { spacing } from '@/theme';
@@ -24,6 +25,10 @@ export function ReportCard({ report }: { report: Report }) {
   const resolveReport = useResolveReport();
   const ageText = useAgeText(report.createdAt);
   const [isConfirming, setIsConfirming] = useState(false);
+  const reporterText =
+    useCurrentUser().id === author.id
+      ? 'This is yours, so you aren’t told who reported it'
+      : `Reported by ${report.reporterName ?? 'someone outside your family'}`;
 
   async function handleResolve(status: ReportResolution) {
     await resolveReport.mutateAsync({ path: { reportId: report.id }, body: { status } });
@@ -44,7 +49,7 @@ export function ReportCard({ report }: { report: Report }) {
           tone="warning"
           icon="flag"
           title={report.reason}
-          message={`Reported by ${report.reporterName ?? 'someone outside your family'}\n${ageText}`}
+          message={`${reporterText}\n${ageText}`}
         />
         <View style={styles.buttons}>
           <Button

@@ -40,7 +40,7 @@ export function ReportSheet({ isOpen, target, onReported, onClose }: ReportSheet
     >
       <Text tone="muted">
         You won’t see it again. An admin of the author’s family decides whether to remove it for
-        everyone, and sees your name only if that is your family too.
+        everyone, and sees your name only if that is your family too. The author never does.
       </Text>
       <FormTextField control={form.control} name="reason" label="What’s wrong?" multiline />
       <View role="radiogroup" aria-label="Common reasons" style={styles.reasons}>

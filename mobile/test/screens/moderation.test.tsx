@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPost, buildReport } from '@/test/builders/content';
+import { buildPost, buildReport, OWN_AUTHOR } from '@/test/builders/content';
 import { buildGroup } from '@/test/builders/group';
 import { pressButton, pressControl } from '@/test/interactions';
 import { mockApi } from '@/test/mockApi';
@@ -91,6 +91,13 @@ test.each([
     expect(screen.getByText(expected)).toBeOnTheScreen();
   },
 );
+
+test('a report on the admin’s own post says nothing about the reporter', async () => {
+  mockApi('listReports', { items: [buildReport({ author: OWN_AUTHOR, reporterName: undefined })] });
+  await renderApp('/reports');
+
+  expect(await screen.findByText(/you aren’t told who reported it/)).toBeOnTheScreen();
+});
 
 test.each([
   ['kept', ['Keep']],

@@ -40,6 +40,22 @@ test('a reply names the comment that it answers', async () => {
   expect(createComment.mock.calls[0][0].body.parentId).toBe('comment-1');
 });
 
+test('the comment being answered is quoted above the field', async () => {
+  await renderApp('/posts/post-1');
+
+  await pressButton('Reply to Per Lindqvist');
+
+  expect(screen.getByText('“Count me in”')).toBeOnTheScreen();
+});
+
+test('a comment from another group on a family post names that group', async () => {
+  const author = { id: 'user-9', displayName: 'Ben Okafor', groupName: 'Okafor family' };
+  mockApi('listComments', { items: [buildComment({ author })] });
+  await renderApp('/posts/post-1');
+
+  expect(await screen.findByText(/Okafor family/)).toBeOnTheScreen();
+});
+
 test('a comment sent offline keeps its text', async () => {
   await renderApp('/posts/post-1');
   await screen.findByText('Count me in');

@@ -102,3 +102,13 @@ test('the author edits a post from its menu', async () => {
     body: { body: 'The dock is out', photoKeys: ['key-1'] },
   });
 });
+
+test('a link to edit another person’s post opens the post instead', async () => {
+  mockApi('getPost', buildPost());
+  mockApi('listComments', { items: [] });
+  const app = await renderApp('/posts/post-1/edit');
+
+  await screen.findByText('No comments yet');
+
+  expect(app.getPathname()).toBe('/posts/post-1');
+});
