@@ -173,6 +173,26 @@ test('closing after a stale edit still asks before discarding', async () => {
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
 
+test('the edit of a guide that was deleted meanwhile is saved as a new guide', async () => {
+  mockApi('listGuides', { items: [buildGuide({ steps: [{ ...DOOR_STEP, photoKey: 'key-1' }] })] });
+  await openFirstStep();
+  await fillField('What to do', 'Go in.');
+  mockApi('listGuides', { items: [] });
+  await emitRealtimeEvent('guide.updated');
+  mockApiError('updateGuide', 404, { code: 'not_found', message: 'This is no longer here.' });
+  const createGuide = mockApi('createGuide', buildGuide({ id: 'guide-2' }));
+
+  await pressButton('Save');
+  await screen.findByText(/someone deleted this guide/);
+  await pressButton('Save');
+
+  await screen.findByText('Guide added back');
+  expect(createGuide).toHaveBeenCalledWith({
+    path: { propertyId: 'property-1' },
+    body: { kind: 'checkin', title: 'Check-in', steps: [{ ...DOOR_STEP, text: 'Go in.' }] },
+  });
+});
+
 test('an offline save keeps what was typed', async () => {
   await openFirstStep();
   await fillField('What to do', 'Go in.');

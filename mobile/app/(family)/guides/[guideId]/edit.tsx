@@ -4,7 +4,7 @@ import { AdminOnly } from '@/components/member/AdminOnly';
 
 export default function EditGuideScreen() {
   return (
-    <GuideLoader title="Edit guide">
+    <GuideLoader isSnapshot title="Edit guide">
       {(guide) => (
         <AdminOnly title="Edit guide" propertyId={guide.propertyId}>
           <EditGuideForm guide={guide} />
