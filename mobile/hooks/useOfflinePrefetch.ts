@@ -7,28 +7,36 @@ import { createGuidesQuery } from '@/hooks/useGuides';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createPropertiesQuery } from '@/hooks/useProperties';
 import type { Guide } from '@/services/api/generated';
-import { prefetchPhotos } from '@/services/media/imageCache';
+import { syncOfflinePhotos } from '@/services/media/imageCache';
 import { listPhotoKeys } from '@/utils/guidePhotos';
 
 /** Keeps the guides, guide photos and contacts of every group on the device, opened or not. */
 export function useOfflinePrefetch(): void {
-  const groupIds = useGroups().data?.map(({ id }) => id) ?? [];
+  const { data: groups } = useGroups();
+  const groupIds = groups?.map(({ id }) => id) ?? [];
   const isOnline = useIsOnline();
   useQueries({ queries: groupIds.map(createPropertiesQuery) });
   useQueries({ queries: groupIds.map(createContactsQuery) });
-  const photoKeys = useQueries({
+  const { photoKeys, hasAllGuides, updatedAt } = useQueries({
     queries: groupIds.map(createGuidesQuery),
-    combine: collectPhotoKeys,
+    combine: combineGuideQueries,
   });
+  // A sync with only some of the keys would delete the other photos.
+  const canSync = groups !== undefined && hasAllGuides;
 
-  // A returning connection retries failed downloads, and leaving a group erases the image cache.
+  // A refetch of the guides or a returning connection retries failed downloads.
   useEffect(() => {
+    if (!canSync) return;
     const controller = new AbortController();
-    prefetchPhotos(photoKeys, controller.signal).catch(console.warn);
+    syncOfflinePhotos(photoKeys, controller.signal).catch(console.warn);
     return () => controller.abort();
-  }, [photoKeys, isOnline, groupIds.length]);
+  }, [canSync, photoKeys, updatedAt, isOnline]);
 }
 
-function collectPhotoKeys(queries: UseQueryResult<Guide[]>[]): string[] {
-  return queries.flatMap(({ data: guides = [] }) => guides.flatMap(listPhotoKeys));
+function combineGuideQueries(queries: UseQueryResult<Guide[]>[]) {
+  return {
+    photoKeys: queries.flatMap(({ data: guides = [] }) => guides.flatMap(listPhotoKeys)),
+    hasAllGuides: queries.every(({ data }) => data !== undefined),
+    updatedAt: Math.max(0, ...queries.map(({ dataUpdatedAt }) => dataUpdatedAt)),
+  };
 }

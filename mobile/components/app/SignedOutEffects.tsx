@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { deleteAllDeviceCalendars } from '@/services/deviceCalendar';
 import { clearImageCache } from '@/services/media/imageCache';
+import { deleteOfflineImages } from '@/services/media/offlineImages';
 import { unregisterPush } from '@/services/push';
 import { clearGuideProgress } from '@/stores/guideProgress';
 
@@ -10,7 +11,10 @@ import { clearGuideProgress } from '@/stores/guideProgress';
 export function SignedOutEffects() {
   const isOnline = useIsOnline();
 
-  useEffect(() => clearGuideProgress(), []);
+  useEffect(() => {
+    clearGuideProgress();
+    deleteOfflineImages();
+  }, []);
 
   // Revoking a push token needs a connection, so this repeats when one returns.
   useEffect(() => {

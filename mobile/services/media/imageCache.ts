@@ -2,20 +2,30 @@ import { Image } from 'expo-image';
 
 import { getMediaPath } from '@/utils/mediaPath';
 
-import { createImageSource } from './imageSource';
-import { prefetchImage } from './prefetchImage';
+import { createImageRequest } from './imageSource';
+import { deleteOfflineImages, storeOfflineImage } from './offlineImages';
 
-/** Caches photos one at a time and thumbnails first, so that a weak signal stays usable. */
-export async function prefetchPhotos(storageKeys: string[], signal: AbortSignal): Promise<void> {
-  for (const size of ['thumbnail', 'full'] as const) {
-    for (const storageKey of storageKeys) {
-      if (signal.aborted) return;
-      await prefetchImage(createImageSource(getMediaPath(storageKey, size)));
+/**
+ * Stores the photos with `storageKeys` for offline use and deletes all others. It downloads one at
+ * a time and thumbnails first, so that a slow connection stays usable.
+ */
+export async function syncOfflinePhotos(storageKeys: string[], signal: AbortSignal): Promise<void> {
+  const paths = [
+    ...storageKeys.map((storageKey) => getMediaPath(storageKey, 'thumbnail')),
+    ...storageKeys.map((storageKey) => getMediaPath(storageKey, 'full')),
+  ];
+  deleteOfflineImages(paths);
+  for (const path of paths) {
+    if (signal.aborted) return;
+    try {
+      await storeOfflineImage(path, createImageRequest(path), signal);
+    } catch {
+      // The next sync retries this download.
     }
   }
 }
 
-/** Erases the photos that this device has cached. */
+/** Erases the photos that this device has cached while showing them. */
 export async function clearImageCache(): Promise<void> {
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
   PersistedClient,
@@ -6,13 +5,15 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
+import { cacheStorage } from './cacheStorage';
+
 /** Increment when a release cannot read the responses that an earlier release stored. */
 const CACHE_VERSION = 1;
 const WRITE_INTERVAL_MS = 250;
 
 export function createPersister(): Persister {
   return createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: cacheStorage,
     key: 'kinstay.queries',
     throttleTime: WRITE_INTERVAL_MS,
     serialize: serializeWithoutErrors,
