@@ -65,7 +65,7 @@ test('a new code replaces the one that was printed', async ({ openApp }) => {
   await expect(oldGuestPage.getByRole('heading')).toHaveText('This code no longer works');
 });
 
-for (const title of ['Winterizing the workshop', 'W'.repeat(100)]) {
+for (const title of ['W'.repeat(24), 'W'.repeat(100)]) {
   test(`the sign for a title of ${title.length} characters is one page`, async ({ openApp }) => {
     const { admin, guide } = await createGroupWithGuide(photo);
     await updateGuide({

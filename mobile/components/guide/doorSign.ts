@@ -8,16 +8,17 @@ export type DoorSign = { propertyName: string; guideTitle: string; url: string }
 const MAX_LARGE_TITLE_LENGTH = 24;
 const MAX_LARGE_NAME_LENGTH = 40;
 
-// Without a page margin, browsers print no header or footer. The sizes fit both Letter and A4.
+// Without a page margin, browsers print no header or footer. The height fits both Letter and A4,
+// and the code shrinks to make room for a title of several lines.
 const STYLE = `<style>
   @page { size: portrait; margin: 0; }
-  .sign { padding: 28mm 20mm 0; color: ${printColors.ink}; font: 15pt/1.35 -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif; text-align: center; overflow-wrap: anywhere; }
+  .sign { display: flex; flex-direction: column; align-items: center; box-sizing: border-box; height: 255mm; padding: 25mm 20mm 0; color: ${printColors.ink}; font: 15pt/1.35 -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif; text-align: center; overflow-wrap: anywhere; }
   .sign * { margin: 0; }
   .sign .property { color: ${printColors.accent}; font-size: 22pt; font-weight: 600; }
   .sign h1 { font-size: 54pt; line-height: 1.15; letter-spacing: -0.02em; }
   .sign.compact .property { font-size: 15pt; }
   .sign.compact h1 { font-size: 26pt; }
-  .sign svg { display: block; box-sizing: border-box; width: 120mm; height: 120mm; margin: 10mm auto; padding: 12mm; border: 1mm solid ${printColors.accent}; border-radius: 10mm; }
+  .sign svg { box-sizing: border-box; height: 120mm; min-height: 0; aspect-ratio: 1; margin: 10mm 0; padding: 12mm; border: 1mm solid ${printColors.accent}; border-radius: 10mm; }
   .sign h2 { font-size: 24pt; }
   .sign .url { margin-top: 8mm; color: ${printColors.inkMuted}; font-size: 11pt; }
 </style>`;
