@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MediaImage } from '@/components/media/MediaImage';
 import { ORDER_MARKER_SIZE, OrderMarker } from '@/components/ui/OrderMarker';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { GuideStep } from '@/services/api/generated';
-import { radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
+
+import { StepPhoto } from './StepPhoto';
 
 type StepRowProps = {
   step: GuideStep;
@@ -41,7 +42,7 @@ export function StepRow({ step, stepNumber, isChecked, onToggle, onOpenPhoto }: 
           onPress={() => onOpenPhoto(photoKey)}
           style={styles.photoButton}
         >
-          <MediaImage storageKey={photoKey} style={styles.photo} />
+          <StepPhoto storageKey={photoKey} />
         </Touchable>
       )}
     </View>
@@ -56,5 +57,4 @@ const styles = StyleSheet.create({
     marginLeft: ORDER_MARKER_SIZE + spacing.md,
     marginBottom: spacing.lg,
   },
-  photo: { aspectRatio: 4 / 3, borderRadius: radius.control },
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
 
 import { buildGroup } from '@/test/builders/group';
 import { buildGuide, DOOR_STEP, WATER_STEP } from '@/test/builders/guide';
@@ -86,7 +87,6 @@ test('signing out erases the progress', async () => {
 });
 
 test('a step’s photo opens full-screen', async () => {
-  jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   mockApi('listGuides', {
     items: [buildGuide({ steps: [DOOR_STEP, { ...WATER_STEP, photoKey: 'key-1' }] })],
   });
@@ -95,6 +95,19 @@ test('a step’s photo opens full-screen', async () => {
   await pressButton('Open photo for step 2');
 
   expect(await screen.findByRole('button', { name: /^Close/ })).toBeOnTheScreen();
+});
+
+test('a portrait photo is shown in its own aspect ratio', async () => {
+  mockApi('listGuides', { items: [buildGuide({ steps: [{ ...DOOR_STEP, photoKey: 'key-1' }] })] });
+  await renderApp('/guides/guide-1');
+  const photoButton = within(await screen.findByRole('button', { name: 'Open photo for step 1' }));
+
+  fireEvent(photoButton.UNSAFE_getByType(Image), 'load', { source: { width: 480, height: 640 } });
+
+  const actual = photoButton
+    .UNSAFE_getAllByType(View)
+    .map(({ props }) => StyleSheet.flatten(props.style));
+  expect(actual).toContainEqual(expect.objectContaining({ aspectRatio: 0.75 }));
 });
 
 test('a member is offered no editing, code or deletion', async () => {
