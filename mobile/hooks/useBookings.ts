@@ -34,7 +34,7 @@ export function useBookings(year: number, today: string) {
   return useQueries({
     queries: [year, year + 1, year - 1].map((queryYear) => ({
       ...listBookingsOptions(getYearRequest(group.id, queryYear)),
-      // Android cannot read a stored cache over about 2 MB, so older years are not stored.
+      // The stored cache is read and written whole, so older years are left out of it.
       meta: { persist: queryYear >= getYear(today) - 1 },
     })),
     combine: combineYears,

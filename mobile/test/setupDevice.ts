@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
 
 import { fakeCalendarModule } from './fakes/calendar';
 import { fakeNetInfo } from './fakes/netInfo';
@@ -58,5 +59,6 @@ afterEach(async () => {
   fakeCalendarModule.reset();
   fakeNotifications.reset();
   fakeNetInfo.setConnected(true);
+  Paths.document.list().forEach((entry) => entry.delete());
   await AsyncStorage.clear();
 });

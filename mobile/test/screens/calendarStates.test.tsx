@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { buildBooking, buildOtherMemberBooking } from '@/test/builders/booking';
@@ -10,6 +9,7 @@ import { mockApi, mockApiError } from '@/test/mockApi';
 import { mockBookings, suspendListBookings } from '@/test/mockBookings';
 import { goOffline } from '@/test/network';
 import { renderApp, restartApp } from '@/test/renderApp';
+import { readStoredCache } from '@/test/storedCache';
 
 async function cacheCalendarAndGoOffline() {
   mockBookings(buildOtherMemberBooking({ note: 'Bringing the kayaks' }));
@@ -113,9 +113,8 @@ test('bookings are stored on the device from last year onward', async () => {
   await renderApp('/calendar?month=2025-07');
   await screen.findByText('You');
 
-  await advanceTime(1000);
+  const actual = await readStoredCache();
 
-  const actual = await AsyncStorage.getItem('kinstay.queries');
   expect(actual).toContain('2026-07-03');
   expect(actual).not.toContain('2025-07-03');
 });
