@@ -17,7 +17,7 @@ export function CurrentConditions({ forecast, onPress }: CurrentConditionsProps)
   const units = useWeatherUnits();
   const { currentHour, today } = forecast;
   const condition = currentHour?.condition ?? today.condition;
-  const isNight = currentHour?.isNight;
+  const isNight = currentHour?.isNight ?? today.polar === 'night';
   const uvLevel = today.uvIndex === undefined ? undefined : describeUvIndex(today.uvIndex);
 
   return (

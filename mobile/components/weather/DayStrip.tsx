@@ -28,7 +28,7 @@ export function DayStrip({ days, onPress }: DayStripProps) {
           <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {formatWeekday(day.date)}
           </Text>
-          <ConditionIcon condition={day.condition} size={20} />
+          <ConditionIcon condition={day.condition} isNight={day.polar === 'night'} size={20} />
           <Text bold variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {formatDegrees(day.maxTemperature, units)}
           </Text>

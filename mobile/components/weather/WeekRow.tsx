@@ -41,7 +41,7 @@ export function WeekRow({ day, weekRange, isToday, isSelected, onPress }: WeekRo
       <Text bold tone={isSelected ? 'primary' : 'default'} style={styles.name} {...columnTextProps}>
         {isToday ? 'Today' : formatWeekday(day.date)}
       </Text>
-      <ConditionIcon condition={day.condition} size={24} />
+      <ConditionIcon condition={day.condition} isNight={day.polar === 'night'} size={24} />
       <Text bold variant="caption" tone="primary" style={styles.number} {...columnTextProps}>
         {probability && `${probability}%`}
       </Text>

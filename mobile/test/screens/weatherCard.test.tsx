@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { buildGroup } from '@/test/builders/group';
 import { buildProperty } from '@/test/builders/property';
 import { buildForecastDay, buildWeather, TEST_LOCATION } from '@/test/builders/weather';
@@ -64,6 +65,17 @@ test('a chip switches the property', async () => {
   await pressControl('radio', 'Ski Cabin');
 
   expect(await screen.findByText('Snow')).toBeOnTheScreen();
+});
+
+test('a clear day in the polar night has no sun icon', async () => {
+  const days = [buildForecastDay({ condition: 'clear', polar: 'night' })];
+  mockWeather({ forecast: { days, hours: [] } });
+
+  await renderApp('/');
+  await screen.findByText('Clear');
+
+  const iconNames = screen.UNSAFE_getAllByType(Icon).map(({ props }) => props.name);
+  expect(iconNames).not.toContain('sunny');
 });
 
 test('an archived property has no chip', async () => {
