@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -14,12 +14,9 @@ export type WeatherState = ReturnType<typeof useWeather>;
 export function useWeather(property: Property) {
   const nowMs = useCurrentTime();
   const isOnline = useIsOnline();
-  const hasLocation = property.latitude !== undefined;
   const { data, failureCount, isFetching, refetch } = useQuery({
-    ...getWeatherOptions({ path: { propertyId: property.id } }),
-    enabled: hasLocation,
+    ...createWeatherQuery(property),
     refetchInterval: REFETCH_INTERVAL_MS,
-    meta: { persist: true },
   });
 
   // The stored forecast outlives a change of location when the refetch fails.
@@ -28,9 +25,26 @@ export function useWeather(property: Property) {
 
   return {
     forecast,
-    hasLocation,
+    hasLocation: hasLocation(property),
     isFetching,
     isCached: forecast?.isStale || failureCount > 0 || !isOnline,
     refetch,
   };
+}
+
+/** Keeps a forecast of each of `properties` on the device, so that switching works offline. */
+export function useWeatherPrefetch(properties: Property[]): void {
+  useQueries({ queries: properties.map(createWeatherQuery) });
+}
+
+function createWeatherQuery(property: Property) {
+  return queryOptions({
+    ...getWeatherOptions({ path: { propertyId: property.id } }),
+    enabled: hasLocation(property),
+    meta: { persist: true },
+  });
+}
+
+function hasLocation({ latitude }: Property): boolean {
+  return latitude !== undefined;
 }

@@ -5,7 +5,7 @@ import { PropertyChips } from '@/components/property/PropertyChips';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { useSelectedProperty } from '@/hooks/useSelectedProperty';
-import { useWeather } from '@/hooks/useWeather';
+import { useWeather, useWeatherPrefetch } from '@/hooks/useWeather';
 import type { Property } from '@/services/api/generated';
 import { spacing } from '@/theme';
 
@@ -23,6 +23,7 @@ export function WeatherCard() {
 function PropertyWeatherCard({ property }: { property: Property }) {
   const { activeProperties, selectProperty } = useSelectedProperty();
   const weather = useWeather(property);
+  useWeatherPrefetch(activeProperties);
   const { forecast } = weather;
   const todayHref = `/properties/${property.id}/weather` as const;
   const openWeek = (date: string) => router.push(`${todayHref}?date=${date}`);

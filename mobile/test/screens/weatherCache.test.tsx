@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProperty } from '@/test/builders/property';
 import { TEST_LOCATION } from '@/test/builders/weather';
 import { advanceTime, TEST_NOW } from '@/test/clock';
-import { pressButton } from '@/test/interactions';
+import { pressButton, pressControl } from '@/test/interactions';
 import { mockApi } from '@/test/mockApi';
 import { mockWeather, mockWeatherFailure } from '@/test/mockWeather';
 import { goOffline, goOnline } from '@/test/network';
@@ -30,6 +30,17 @@ test('after a restart in airplane mode, the card shows the last forecast and its
 
   expect(await screen.findByText('Last updated 12:00')).toBeOnTheScreen();
   expect(screen.getByText('54°')).toBeOnTheScreen();
+});
+
+test('the forecast of a property that was never selected is available offline', async () => {
+  const skiCabin = buildProperty({ ...TEST_LOCATION, id: 'property-2', name: 'Ski Cabin' });
+  mockApi('listProperties', { items: [buildProperty(TEST_LOCATION), skiCabin] });
+  await loadForecast();
+  await restartOffline('2027-07-02T12:10:00Z');
+
+  await pressControl('radio', 'Ski Cabin');
+
+  expect(screen.getByText('Last updated 12:00')).toBeOnTheScreen();
 });
 
 test('a two-day-old forecast has its date, the current hour and no past day', async () => {
