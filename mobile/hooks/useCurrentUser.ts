@@ -17,7 +17,7 @@ const PROFILE_QUERIES: OperationId[] = ['getCurrentUser', ...getStaleQueries('me
 
 export const CurrentUserContext = createContext<User | null>(null);
 
-/** Returns the signed-in user. Available on every screen under `(account)` and `(family)`. */
+/** Returns the signed-in user. Available on every screen under `(account)` and `(group)`. */
 export function useCurrentUser(): User {
   const user = use(CurrentUserContext);
   if (!user) throw new Error('useCurrentUser must be called inside CurrentUserProvider');

@@ -10,7 +10,7 @@ import {
 
 export const CurrentGroupContext = createContext<Group | null>(null);
 
-/** Returns the selected group with the user's roles. Available on every screen under `(family)`. */
+/** Returns the selected group with the user's roles. Available on every screen under `(group)`. */
 export function useCurrentGroup(): Group {
   const group = use(CurrentGroupContext);
   if (!group) throw new Error('useCurrentGroup must be called inside CurrentGroupProvider');

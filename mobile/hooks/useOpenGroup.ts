@@ -10,7 +10,7 @@ export function useOpenGroup() {
   return (groupId: string) => {
     selectGroup(groupId);
     rootNavigation.dispatch((state) =>
-      CommonActions.reset({ ...state, index: 0, routes: [{ name: '(family)' }] }),
+      CommonActions.reset({ ...state, index: 0, routes: [{ name: '(group)' }] }),
     );
   };
 }

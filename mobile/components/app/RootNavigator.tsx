@@ -23,7 +23,7 @@ export function RootNavigator() {
     <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(family)" />
+          <Stack.Screen name="(group)" />
           <Stack.Screen name="(account)" />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
