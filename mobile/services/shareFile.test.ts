@@ -20,7 +20,7 @@ test('the share sheet gets a file with the latest content under that name', asyn
 test('deleteSharedFiles removes the copy of a shared file', async () => {
   await shareFile({ name: 'ledger.csv', mimeType: 'text/csv', content: 'Sjøhytta' });
 
-  await deleteSharedFiles();
+  deleteSharedFiles();
 
   const [uri] = jest.mocked(shareAsync).mock.calls[0];
   expect(new File(uri).exists).toBe(false);

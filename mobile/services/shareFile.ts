@@ -20,7 +20,7 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
 }
 
 /** Deletes the copies that `shareFile` left in the cache. */
-export async function deleteSharedFiles(): Promise<void> {
+export function deleteSharedFiles(): void {
   const directory = new Directory(Paths.cache, DIRECTORY_NAME);
   if (directory.exists) directory.delete();
 }

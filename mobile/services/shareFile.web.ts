@@ -13,4 +13,4 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
 }
 
 /** A download leaves no copy with the app. */
-export async function deleteSharedFiles(): Promise<void> {}
+export function deleteSharedFiles(): void {}

@@ -5,6 +5,7 @@ import { deleteAllDeviceCalendars } from '@/services/deviceCalendar';
 import { clearImageCache } from '@/services/media/imageCache';
 import { deleteOfflineImages } from '@/services/media/offlineImages';
 import { unregisterPush } from '@/services/push';
+import { deleteSharedFiles } from '@/services/shareFile';
 import { clearGuideProgress } from '@/stores/guideProgress';
 
 /** Removes what an ended session left on the device. A step that fails runs again at launch. */
@@ -14,6 +15,7 @@ export function SignedOutEffects() {
   useEffect(() => {
     clearGuideProgress();
     deleteOfflineImages();
+    deleteSharedFiles();
   }, []);
 
   // Revoking a push token needs a connection, so this repeats when one returns.
