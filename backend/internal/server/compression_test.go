@@ -2,6 +2,7 @@ package server_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -11,9 +12,10 @@ import (
 
 func TestLargeResponseIsCompressed(t *testing.T) {
 	t.Parallel()
-	user := testutil.StartServer(t).CreateUser("Maja Berg")
+	group := testutil.StartGroup(t)
+	post := group.CreateFamilyPost(group.Admin, strings.Repeat("The dock is in. ", 100))
 
-	actual := user.Get("/currencies")
+	actual := group.Admin.Get(post.BuildPath())
 
 	actual.RequireStatus(http.StatusOK)
 	assert.True(t, actual.WasCompressed)

@@ -59,7 +59,7 @@ func New(settings config.Config, deps Dependencies) (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	// It leaves JPEG files and responses under 1 KiB as they are.
+	// gzhttp skips JPEG files and responses under 1 KiB.
 	compressResponses, err := gzhttp.NewWrapper(gzhttp.EnableZstd(false))
 	if err != nil {
 		return nil, err

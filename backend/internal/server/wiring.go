@@ -36,8 +36,8 @@ type (
 	authHandler         = auth.Handler
 	boardHandler        = board.Handler
 	bookingHandler      = booking.Handler
-	calendarFeedHandler = calendarfeed.Handler
 	bookingRuleHandler  = bookingrule.Handler
+	calendarFeedHandler = calendarfeed.Handler
 	commentHandler      = comment.Handler
 	communityHandler    = community.Handler
 	contactHandler      = contact.Handler
@@ -59,8 +59,8 @@ type handlers struct {
 	*authHandler
 	*boardHandler
 	*bookingHandler
-	*calendarFeedHandler
 	*bookingRuleHandler
+	*calendarFeedHandler
 	*commentHandler
 	*communityHandler
 	*contactHandler
@@ -121,26 +121,26 @@ func wireFeatures(settings config.Config, deps Dependencies, hub *realtime.Hub) 
 	return features{
 		sessions: sessions,
 		handlers: handlers{
-			account.NewHandler(accounts),
-			album.NewHandler(albums),
-			auth.NewHandler(sessions, invites),
-			board.NewHandler(posts),
-			booking.NewHandler(bookings),
-			calendarfeed.NewHandler(calendarfeed.NewService(db, clock, settings)),
-			bookingrule.NewHandler(bookingrule.NewService(db), clock),
-			comment.NewHandler(comment.NewService(db)),
-			community.NewHandler(community.NewService(db, clock, settings.AppURL)),
-			contact.NewHandler(contact.NewService(db, clock)),
-			cost.NewHandler(cost.NewService(db)),
-			group.NewHandler(groups),
-			guideRoutes,
-			&healthHandler{db: db, hub: hub},
-			invite.NewHandler(invites),
-			moderation.NewHandler(reports),
-			notification.NewHandler(notifications),
-			property.NewHandler(properties, clock),
-			reaction.NewHandler(reaction.NewService(db)),
-			weather.NewHandler(weather.NewService(db, clock, deps.Logger, deps.ForecastSource)),
+			accountHandler:      account.NewHandler(accounts),
+			albumHandler:        album.NewHandler(albums),
+			authHandler:         auth.NewHandler(sessions, invites),
+			boardHandler:        board.NewHandler(posts),
+			bookingHandler:      booking.NewHandler(bookings),
+			bookingRuleHandler:  bookingrule.NewHandler(bookingrule.NewService(db), clock),
+			calendarFeedHandler: calendarfeed.NewHandler(calendarfeed.NewService(db, clock, settings)),
+			commentHandler:      comment.NewHandler(comment.NewService(db)),
+			communityHandler:    community.NewHandler(community.NewService(db, clock, settings.AppURL)),
+			contactHandler:      contact.NewHandler(contact.NewService(db, clock)),
+			costHandler:         cost.NewHandler(cost.NewService(db)),
+			groupHandler:        group.NewHandler(groups),
+			guideHandler:        guideRoutes,
+			healthHandler:       &healthHandler{db: db, hub: hub},
+			inviteHandler:       invite.NewHandler(invites),
+			moderationHandler:   moderation.NewHandler(reports),
+			notificationHandler: notification.NewHandler(notifications),
+			propertyHandler:     property.NewHandler(properties, clock),
+			reactionHandler:     reaction.NewHandler(reaction.NewService(db)),
+			weatherHandler:      weather.NewHandler(weather.NewService(db, clock, deps.Logger, deps.ForecastSource)),
 		},
 		plainRoutes: []plainRoute{
 			{http.MethodGet, "/ws", realtime.NewHandler(hub, sessions, groups).OpenEventStream},
