@@ -1,21 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildGroup } from '@/test/builders/group';
-import { advanceTime } from '@/test/clock';
 import { pressButton } from '@/test/interactions';
 import { mockApi, mockApiError } from '@/test/mockApi';
 import { goOffline, goOnline } from '@/test/network';
 import { emitRealtimeEvent } from '@/test/realtime';
 import { renderApp, restartApp, TEST_SESSION } from '@/test/renderApp';
+import { readStoredCache } from '@/test/storedCache';
 
 const serverError = { code: 'internal', message: 'Something went wrong.' };
-
-/** Returns the stored cache once pending writes have finished. */
-async function readStoredCache() {
-  await advanceTime(1000);
-  return (await AsyncStorage.getItem('kinstay.queries')) ?? '';
-}
 
 async function loadProperties() {
   await renderApp('/properties');
