@@ -1,7 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { render } from '@testing-library/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import type { ContextType, ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 const PHONE_METRICS = {
@@ -9,8 +10,17 @@ const PHONE_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
+const FOCUSED_NAVIGATION = {
+  isFocused: () => true,
+  addListener: () => () => {},
+} as unknown as ContextType<typeof NavigationContext>;
+
 function Wrapper({ children }: { children: ReactNode }) {
-  return <SafeAreaProvider initialMetrics={PHONE_METRICS}>{children}</SafeAreaProvider>;
+  return (
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <NavigationContext value={FOCUSED_NAVIGATION}>{children}</NavigationContext>
+    </SafeAreaProvider>
+  );
 }
 
 /** Renders a component that needs neither the router nor the API. */

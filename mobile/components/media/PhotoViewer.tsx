@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -23,9 +24,10 @@ function OpenPhotoViewer({
   onClose,
 }: PhotoViewerProps & { initialIndex: number }) {
   const [index, setIndex] = useState(initialIndex);
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, use, useId, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, TextInput } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '@/theme';
 
 import { useModalQueue } from './useModalQueue';
+
+const WINDOW_FOCUS_DELAY_MS = 100;
 
 const ParentIdContext = createContext<string | null>(null);
 
@@ -26,7 +29,15 @@ export function Overlay({ isOpen, label, position, onClose, onClosed, children }
   const insets = useSafeAreaInsets();
   const id = useId();
   const parentId = use(ParentIdContext);
-  const { isVisible, hasChild, handleDismiss } = useModalQueue({ id, parentId, isOpen, onClosed });
+  // A push or a link can cover the screen. Android then drops its modal without an event.
+  const isSuspended = !useIsFocused();
+  const { isVisible, hasChild, handleDismiss } = useModalQueue({
+    id,
+    parentId,
+    isOpen,
+    isSuspended,
+    onClosed,
+  });
 
   return (
     <Modal
@@ -39,6 +50,7 @@ export function Overlay({ isOpen, label, position, onClose, onClosed, children }
       aria-hidden={Platform.OS === 'web' && hasChild}
       supportedOrientations={['portrait', 'landscape']}
       visible={isVisible}
+      onShow={Platform.OS === 'android' ? refocusInput : undefined}
       onRequestClose={onClose}
       onDismiss={handleDismiss}
     >
@@ -61,6 +73,15 @@ export function Overlay({ isOpen, label, position, onClose, onClosed, children }
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** Android opens no keyboard for `autoFocus`, which runs before the modal's window has focus. */
+function refocusInput() {
+  setTimeout(() => {
+    const input = TextInput.State.currentlyFocusedInput();
+    input?.blur();
+    input?.focus();
+  }, WINDOW_FOCUS_DELAY_MS);
 }
 
 const styles = StyleSheet.create({

@@ -16,36 +16,48 @@ function removeEntry(id: string) {
   }));
 }
 
-type ModalQueueOptions = QueueEntry & { isOpen: boolean; onClosed?: () => void };
+type ModalQueueOptions = QueueEntry & {
+  isOpen: boolean;
+  /** Hides an open modal without closing it. */
+  isSuspended?: boolean;
+  onClosed?: () => void;
+};
 
 /**
  * Orders modals as iOS requires, on every platform. A view controller presents one modal at a
  * time, so a modal waits until its sibling is dismissed, and a parent stays until its child is.
  */
-export function useModalQueue({ id, parentId, isOpen, onClosed }: ModalQueueOptions) {
+export function useModalQueue({ id, parentId, isOpen, isSuspended, onClosed }: ModalQueueOptions) {
   const queueIndex = useQueueStore(({ entries }) =>
     entries.filter((entry) => entry.parentId === parentId).findIndex((entry) => entry.id === id),
   );
   const hasChild = useQueueStore(({ entries }) => entries.some((entry) => entry.parentId === id));
   const isQueued = queueIndex >= 0;
-  const isClosing = isQueued && !isOpen && !hasChild;
+  const isRequested = isOpen && !isSuspended;
+  const isClosing = isQueued && !isRequested && !hasChild;
   const isVisible = queueIndex === 0 && !isClosing;
   const wasPresentedRef = useRef(false);
+  const wasOpenRef = useRef(false);
 
   function handleDismiss() {
     wasPresentedRef.current = false;
     removeEntry(id);
-    onClosed?.();
   }
 
   useEffect(() => {
-    if (isOpen && !isQueued) addEntry({ id, parentId });
-  }, [id, parentId, isOpen, isQueued]);
+    if (isRequested && !isQueued) addEntry({ id, parentId });
+  }, [id, parentId, isRequested, isQueued]);
 
   useEffect(() => {
     if (isVisible) wasPresentedRef.current = true;
     // Modal calls onDismiss neither on Android nor for a modal that was never presented.
     if (isClosing && (Platform.OS === 'android' || !wasPresentedRef.current)) handleDismiss();
+  });
+
+  useEffect(() => {
+    const isClosed = !isOpen && !isQueued;
+    if (isClosed && wasOpenRef.current) onClosed?.();
+    wasOpenRef.current = !isClosed;
   });
 
   useEffect(() => () => removeEntry(id), [id]);

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectGroup } from '@/stores/session';
 import { buildBooking } from '@/test/builders/booking';
@@ -79,4 +79,29 @@ test('a path that is not an app route is ignored', async () => {
 
   await findGroupSwitcher('Lindqvist family');
   expect(app.getPathname()).toBe('/');
+});
+
+async function tapPushOverEditedSheet() {
+  selectGroup('group-1');
+  await renderApp('/members');
+  await pressButton('Invite by email');
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'per@example.com');
+  await act(async () => fakeNotifications.tapPush('/bookings/booking-1?groupId=group-1'));
+  await screen.findByText(NOTE);
+}
+
+test('a sheet under the opened screen does not block its dialogs', async () => {
+  await tapPushOverEditedSheet();
+
+  await pressButton('Cancel stay');
+
+  expect(await screen.findByText('Cancel your stay?')).toBeOnTheScreen();
+});
+
+test('a sheet under the opened screen returns with its text', async () => {
+  await tapPushOverEditedSheet();
+
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('per@example.com');
 });
