@@ -34,6 +34,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         styles.bar,
         {
           paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
           backgroundColor: colors.surface,
           borderColor: colors.border,
         },

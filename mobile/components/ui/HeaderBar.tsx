@@ -20,7 +20,13 @@ export function HeaderBar({ left, center, right, sideWidth = sizes.touchTarget }
     <View
       style={[
         styles.bar,
-        { paddingTop: insets.top, backgroundColor: colors.surface, borderColor: colors.border },
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+        },
       ]}
     >
       <View style={styles.row}>

@@ -49,37 +49,31 @@ export function Screen({
   const columnStyle = [centeredColumn, wide && styles.wide];
 
   return (
-    <View
-      style={[
-        styles.fill,
-        {
-          paddingTop,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-          backgroundColor: colors[background],
-        },
-      ]}
-    >
+    <View style={[styles.fill, { paddingTop, backgroundColor: colors[background] }]}>
       {header}
-      <OfflineNotice />
-      {scrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          style={styles.fill}
-          contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
-        >
-          <View style={[columnStyle, styles.content, contentStyle]}>{children}</View>
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={[columnStyle, styles.fill, { paddingBottom }, contentStyle]}>{children}</View>
-      )}
-      {footer ? (
-        <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-          {footer}
-        </ScreenFooter>
-      ) : null}
+      <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+        <OfflineNotice />
+        {scrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            style={styles.fill}
+            contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
+          >
+            <View style={[columnStyle, styles.content, contentStyle]}>{children}</View>
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[columnStyle, styles.fill, { paddingBottom }, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </ScreenFooter>
+        ) : null}
+      </View>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -49,7 +50,10 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <Animated.View
         role="status"
         entering={FadeInDown.duration(200)}
@@ -63,7 +67,7 @@ export function ToastHost() {
           {toast.message}
         </Text>
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
