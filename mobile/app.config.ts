@@ -79,7 +79,8 @@ const config: ExpoConfig = {
           'Kinstay uses your location to place a property, for its weather.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, so the App Store refuses a build without this text.
+        motionUsagePermission: 'Kinstay does not read motion or fitness activity.',
       },
     ],
   ],
