@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { isRunningInExpoGo } from 'expo';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
@@ -10,8 +11,12 @@ import { parseAsUtc } from '@/utils/dates';
 // group. The calendar's `name` is the group's ID, and its existence is the subscription.
 
 const ACCOUNT_NAME = 'Kinstay';
-/** Every date that the API allows. */
-const DATE_RANGE = [parseAsUtc('1900-01-01'), parseAsUtc('2200-01-01')] as const;
+/**
+ * The years before and after today that contain every listed event. The range is no wider, because
+ * Android expands the recurring events of all calendars across it.
+ */
+const PAST_YEAR_COUNT = 3;
+const FUTURE_YEAR_COUNT = 7;
 
 /** A group that the user belongs to. `events` is undefined until they have loaded. */
 type GroupEvents = { group: Group; events: CalendarEvent[] | undefined };
@@ -70,7 +75,9 @@ async function updateCalendar(calendar: Calendar.ExpoCalendar, { group, events }
   if (!events || !calendar.isVisible) return;
 
   const missingEvents = new Map(events.map(toEventFields).map((event) => [getKey(event), event]));
-  for (const storedEvent of await calendar.listEvents(...DATE_RANGE)) {
+  const startDate = dayjs().subtract(PAST_YEAR_COUNT, 'year').toDate();
+  const endDate = dayjs().add(FUTURE_YEAR_COUNT, 'year').toDate();
+  for (const storedEvent of await calendar.listEvents(startDate, endDate)) {
     const isExpected = missingEvents.delete(getKey(storedEvent));
     if (!isExpected) await storedEvent.delete();
   }
