@@ -14,9 +14,11 @@ export function trackDeviceState(): void {
   );
 
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (status) =>
-      setFocused(status !== 'background'),
-    );
+    const subscription = AppState.addEventListener('change', (status) => {
+      setFocused(status !== 'background');
+      // iOS sends no connection changes to a suspended app.
+      if (status === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

@@ -20,7 +20,8 @@ export function openSocket(token: string, handlers: SocketHandlers): () => void 
   const url = `${apiUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(token)}`;
   const socket = new WebsocketBuilder(url)
     .withBackoff(new ExponentialBackoff(BACKOFF_BASE_MS, BACKOFF_MAX_EXPONENT))
-    .onOpen(handlers.onOpen)
+    // Android ignores a close during the handshake.
+    .onOpen((opened) => (opened.closedByUser ? opened.close() : handlers.onOpen()))
     .onMessage((_socket, message) => handlers.onEvent(JSON.parse(message.data)))
     .onClose(({ closedByUser }) => {
       if (!closedByUser) handlers.onDisconnect();

@@ -5,6 +5,7 @@ class FakeNetInfo {
   private readonly listeners = new Set<Listener>();
 
   readonly configure = jest.fn();
+  readonly refresh = async () => this.setConnected(this.isConnected);
 
   addEventListener(listener: Listener) {
     this.listeners.add(listener);

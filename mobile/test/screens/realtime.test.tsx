@@ -99,3 +99,13 @@ test('a socket closed by a revoked session signs out and stays closed', async ()
   await advanceTime(60_000);
   expect(FakeWebSocket.instances.size).toBe(0);
 });
+
+test('a socket that opens after the app went to the background is closed again', async () => {
+  const socket = getSocket();
+  const close = jest.spyOn(socket, 'close').mockImplementationOnce(() => {});
+  await act(async () => focusManager.setFocused(false));
+
+  socket.emit('open');
+
+  expect(close).toHaveBeenCalledTimes(2);
+});
