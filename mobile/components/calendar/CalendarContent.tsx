@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 
 import { Agenda } from '@/components/calendar/Agenda';
 import { CalendarLayout } from '@/components/calendar/CalendarLayout';
@@ -24,7 +24,8 @@ export function CalendarContent({ properties }: { properties: Property[] }) {
   const period = useCalendarPeriod(today);
   const { mode, month } = period;
   const year = getYear(month);
-  const data = useCalendarData(properties, year, today);
+  // The data includes both adjacent years, so a step into one of them need not wait for it.
+  const data = useCalendarData(properties, useDeferredValue(year), today);
   const { bookings, seasons, visibleProperties } = data;
   const gridProps = { bookings, properties: visibleProperties, seasons, today };
 

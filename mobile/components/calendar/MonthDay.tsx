@@ -1,9 +1,10 @@
 import { StyleSheet, Text } from 'react-native';
 
 import { DayButton } from '@/components/calendar/DayButton';
-import { type DayComponentProps, isOnAdjacentPage } from '@/components/calendar/MonthList';
+import { type DayComponentProps, getPageMonth } from '@/components/calendar/MonthList';
 import { getRowHeight, MAX_GRID_FONT_SCALE } from '@/components/calendar/monthMetrics';
 import { useMonthViewData } from '@/components/calendar/MonthViewContext';
+import { getMonth } from '@/utils/dates';
 import { formatFullDate } from '@/utils/formatDate';
 
 const NUMBER_SIZE = 26;
@@ -12,14 +13,15 @@ export function MonthDay({ date, testID }: DayComponentProps) {
   const { properties, today, colors, onDayPress } = useMonthViewData();
   if (!date) return null;
 
-  const isExtraDay = isOnAdjacentPage(date.dateString, testID);
+  const pageMonth = getPageMonth(testID);
+  const isExtraDay = pageMonth !== getMonth(date.dateString);
   const isToday = date.dateString === today;
   const fullDate = formatFullDate(date.dateString);
 
   return (
     <DayButton
       date={date.dateString}
-      isExtraDay={isExtraDay}
+      pageMonth={pageMonth}
       aria-label={isToday ? `Today, ${fullDate}` : fullDate}
       accessibilityHint="Books a stay from this day"
       onPress={() => onDayPress(date.dateString)}

@@ -1,8 +1,16 @@
 import { useFocusEffect } from 'expo-router';
-import { type FunctionComponent, useCallback, useRef, useState } from 'react';
+import {
+  type FunctionComponent,
+  memo,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { CalendarList, type DateData } from 'react-native-calendars';
 
+import { VisibleMonthContext } from '@/components/calendar/useMonthPage';
 import { countMonths, getFirstDate, getMonth } from '@/utils/dates';
 import { firstWeekday } from '@/utils/firstWeekday';
 import type { MonthRange } from '@/utils/monthRange';
@@ -26,6 +34,8 @@ export type MonthListProps = {
   testID: string;
 };
 
+const MemoizedCalendarList = memo(CalendarList);
+
 const listTheme = {
   calendarBackground: 'transparent',
   weekVerticalMargin: 0,
@@ -33,12 +43,9 @@ const listTheme = {
   'stylesheet.calendar-list.main': { placeholderText: { opacity: 0, visibility: 'hidden' } },
 };
 
-/**
- * Reports whether a day only completes a week on another month's page, which its `testID` names.
- * The library's `state` prop omits this for the device's current date.
- */
-export function isOnAdjacentPage(date: string, testID = ''): boolean {
-  return !testID.includes(`.item_${getMonth(date)}.`);
+/** Returns the month of the page that a day is on, which the library passes only in its `testID`. */
+export function getPageMonth(testID = ''): string | undefined {
+  return /\.item_(\d{4}-\d{2})\./.exec(testID)?.[1];
 }
 
 function EmptyOverlay() {
@@ -57,6 +64,8 @@ export function MonthList({
 }: MonthListProps) {
   const listRef = useRef<{ scrollToMonth: (date: string) => void }>(null);
   const scrolledMonthRef = useRef(month);
+  // Deferred because every day renders again, with no visible change.
+  const visibleMonth = useDeferredValue(month);
   // Changing `current` or the ranges after mount makes the list skip months.
   const [initialProps] = useState(() => ({
     current: getFirstDate(month),
@@ -82,21 +91,23 @@ export function MonthList({
   );
 
   return (
-    <CalendarList
-      ref={listRef}
-      horizontal
-      pagingEnabled
-      keyboardShouldPersistTaps="handled"
-      calendarWidth={width}
-      calendarHeight={rowHeight}
-      calendarStyle={styles.page}
-      customHeader={overlayComponent}
-      firstDay={firstWeekday}
-      theme={listTheme}
-      onMonthChange={handleMonthChange}
-      {...initialProps}
-      {...listProps}
-    />
+    <VisibleMonthContext value={visibleMonth}>
+      <MemoizedCalendarList
+        ref={listRef}
+        horizontal
+        pagingEnabled
+        keyboardShouldPersistTaps="handled"
+        calendarWidth={width}
+        calendarHeight={rowHeight}
+        calendarStyle={styles.page}
+        customHeader={overlayComponent}
+        firstDay={firstWeekday}
+        theme={listTheme}
+        onMonthChange={handleMonthChange}
+        {...initialProps}
+        {...listProps}
+      />
+    </VisibleMonthContext>
   );
 }
 

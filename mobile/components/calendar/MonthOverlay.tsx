@@ -1,10 +1,9 @@
-import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MonthBars } from '@/components/calendar/MonthBars';
 import type { OverlayComponentProps } from '@/components/calendar/MonthList';
 import { MonthSeasons } from '@/components/calendar/MonthSeasons';
-import { VisibleMonthContext } from '@/components/calendar/VisibleMonthContext';
+import { useMonthPage } from '@/components/calendar/useMonthPage';
 import { getMonth } from '@/utils/dates';
 
 // `inert` also removes the children from a browser's tab order.
@@ -13,7 +12,8 @@ const HIDDEN_PROPS = { 'aria-hidden': true, inert: true };
 /** The layer above one month's days, for whatever spans several of them. */
 export function MonthOverlay({ current }: OverlayComponentProps) {
   const month = getMonth(current);
-  const isVisible = use(VisibleMonthContext) === month;
+  const { isVisible, hasContent } = useMonthPage(month);
+  if (!hasContent) return null;
 
   return (
     <View {...(!isVisible && HIDDEN_PROPS)} style={[StyleSheet.absoluteFill, styles.overlay]}>

@@ -1,8 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MonthList, type MonthListProps } from '@/components/calendar/MonthList';
-import { VisibleMonthContext } from '@/components/calendar/VisibleMonthContext';
 import { WeekdayRow } from '@/components/calendar/WeekdayRow';
 import { countMonths, listWeekStarts } from '@/utils/dates';
 import { firstWeekday } from '@/utils/firstWeekday';
@@ -12,8 +11,6 @@ export function MonthPager(props: Omit<MonthListProps, 'width'>) {
   const { month, rowHeight } = props;
   const [width, setWidth] = useState(useWindowDimensions().width);
   const jumpCount = useJumpCount(month);
-  // Deferred because every day renders again, with no visible change.
-  const visibleMonth = useDeferredValue(month);
   const height = listWeekStarts(month, firstWeekday).length * rowHeight;
 
   // The list caches its page width and draws only adjacent months, so a resize or a jump remounts
@@ -22,9 +19,7 @@ export function MonthPager(props: Omit<MonthListProps, 'width'>) {
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <WeekdayRow />
       <View style={[styles.viewport, { height }]}>
-        <VisibleMonthContext value={visibleMonth}>
-          {width > 0 && <MonthList key={`${width}:${jumpCount}`} width={width} {...props} />}
-        </VisibleMonthContext>
+        {width > 0 && <MonthList key={`${width}:${jumpCount}`} width={width} {...props} />}
       </View>
     </View>
   );
