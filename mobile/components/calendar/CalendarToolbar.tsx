@@ -59,7 +59,9 @@ export function CalendarToolbar({ period, onAdd, children }: CalendarToolbarProp
       </View>
       <View style={styles.filterRow}>
         <View style={styles.filter}>{children}</View>
-        {isTodayInTitleRow || isCurrentPeriod ? subscribeButton : todayButton}
+        <View style={styles.link}>
+          {isTodayInTitleRow || isCurrentPeriod ? subscribeButton : todayButton}
+        </View>
         {isNarrow && arrows}
       </View>
     </>
@@ -69,6 +71,13 @@ export function CalendarToolbar({ period, onAdd, children }: CalendarToolbarProp
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginRight: -2 },
   wideTitleRow: { gap: spacing.md },
-  filterRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 48 },
-  filter: { flex: 1 },
+  filterRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingVertical: 2,
+  },
+  filter: { flex: 1, paddingVertical: 6 },
+  // Both links take the same width, so that the chips wrap alike in every month.
+  link: { minWidth: 72, alignItems: 'flex-end' },
 });

@@ -5,7 +5,7 @@ import { DAYS_PER_WEEK } from '@/utils/dates';
 /** Grid cells have a fixed size, so their text grows only this much. The agenda scales fully. */
 export const MAX_GRID_FONT_SCALE = 1.2;
 
-export const DAY_NUMBER_HEIGHT = 30;
+const DAY_NUMBER_HEIGHT = 30;
 
 const LANE_GAP = 2;
 const ROW_BOTTOM_PADDING = 3;

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { getMonth, isValidMonth } from '@/utils/dates';
 import { clampMonth, getMonthRange } from '@/utils/monthRange';
 
-export type CalendarMode = 'month' | 'year';
+type CalendarMode = 'month' | 'year';
 
 export type CalendarPeriod = ReturnType<typeof useCalendarPeriod>;
 

@@ -16,9 +16,8 @@ export function PropertyChips({ properties, selection, onPress, action }: Proper
   const selectedIds = [selection].flat();
   const isMultiple = Array.isArray(selection);
 
-  // A single selection wraps, because the selected chip must never be scrolled out of view.
   return (
-    <ChipRow overflow={isMultiple ? 'scroll' : 'wrap'} action={action}>
+    <ChipRow action={action}>
       {properties.map((property) => (
         <Chip
           key={property.id}

@@ -52,7 +52,7 @@ export function Chip({ label, isSelected, onPress, color, role = 'checkbox' }: C
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, maxWidth: 200, justifyContent: 'center' },
+  target: { flexShrink: 1, minHeight: sizes.touchTarget, maxWidth: 200, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
