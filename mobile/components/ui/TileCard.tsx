@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: spacing.xs,
+    marginRight: -spacing.sm,
   },
   title: { marginTop: spacing.md },
 });

@@ -89,7 +89,7 @@ export default function MoreScreen() {
           icon="settings"
           color={colors.accentPurple}
           title="Settings"
-          subtitle="Appearance"
+          subtitle="Theme and units"
           onPress={() => router.push('/settings')}
         />
       </TileGrid>
