@@ -44,9 +44,7 @@ function DateCell({
   const date = dates[field];
   const isActive = field === activeField;
   const textStyle = field === 'checkOut' && styles.trailingText;
-  const dateText = date
-    ? formatDate(date, { withWeekday: true, withYear: getYear(date) !== getYear(today) })
-    : 'Choose a day';
+  const dateText = date ? formatCellDate(date, today) : 'Choose a day';
   const cellProps = { 'aria-label': `${FIELD_LABELS[field]}: ${dateText}`, style: styles.cell };
 
   const content = (
@@ -73,6 +71,12 @@ function DateCell({
       {content}
     </View>
   );
+}
+
+/** A cell has room on one line for the weekday or the year, but not both. */
+function formatCellDate(date: string, today: string): string {
+  const isCurrentYear = getYear(date) === getYear(today);
+  return formatDate(date, { withWeekday: isCurrentYear, withYear: !isCurrentYear });
 }
 
 const styles = StyleSheet.create({

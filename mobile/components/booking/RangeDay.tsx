@@ -36,9 +36,9 @@ export function RangeDay({ date: day }: DayComponentProps) {
   const { selection, bookings, today, onDayPress } = data;
   const date = day.dateString;
   const booking = bookings.find((candidate) => includesNight(candidate, date));
-  const isUnavailable = booking !== undefined || date < today;
   const isEndpoint = date === selection.checkIn || date === selection.checkOut;
   const isInRange = selection.checkIn <= date && date <= selection.checkOut;
+  const isUnavailable = booking !== undefined || (date < today && !isInRange);
   const labelParts = [
     formatFullDate(date),
     describeSelection(date, selection),
