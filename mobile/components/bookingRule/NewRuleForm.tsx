@@ -23,7 +23,7 @@ export function NewRuleForm({ property, members, copiedRule }: NewRuleFormProps)
   const createRule = useCreateBookingRule();
   const form = useForm({
     defaultValues: copiedRule
-      ? copyToNextYear(toRuleFormValues(copiedRule, members))
+      ? copyToNextYear(toRuleFormValues(copiedRule, members), today)
       : createRuleFormValues(today),
   });
 
@@ -53,7 +53,7 @@ function CopyBanner({ rule: { name, pickingGroups } }: { rule: BookingRule }) {
       tone="info"
       icon="copy"
       title={`Copied from ${name}`}
-      message={`The dates are a year later${rotation}. Check it and save.`}
+      message={`The season is a year later${rotation}. Check when booking opens, then save.`}
     />
   );
 }

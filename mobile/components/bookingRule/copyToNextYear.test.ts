@@ -3,8 +3,8 @@ import { buildPickingGroup } from '@/test/builders/bookingRule';
 import { copyToNextYear } from './copyToNextYear';
 import { createRuleFormValues, type RuleFormValues } from './ruleFormValues';
 
-function copyValues(overrides: Partial<RuleFormValues>) {
-  return copyToNextYear({ ...createRuleFormValues('2027-01-01'), ...overrides });
+function copyValues(overrides: Partial<RuleFormValues>, today = '2027-01-01') {
+  return copyToNextYear({ ...createRuleFormValues(today), ...overrides }, today);
 }
 
 test.each([
@@ -34,6 +34,23 @@ test('a window that ends on a leap day keeps its length', () => {
   const [actual] = copyValues({ pickingGroups: [group] }).pickingGroups;
 
   expect(actual).toMatchObject({ windowStart: '2029-02-28T09:00', windowEnd: '2029-03-01T09:00' });
+});
+
+test('a schedule copied more than a year after its start begins tomorrow', () => {
+  const group = buildPickingGroup({
+    windowStart: '2027-01-09T09:00',
+    windowEnd: '2027-01-15T21:00',
+  });
+
+  const actual = copyValues(
+    { pickingGroups: [group], openAllAt: '2027-01-16T09:00' },
+    '2028-01-20',
+  );
+
+  expect(actual).toMatchObject({
+    pickingGroups: [{ windowStart: '2028-01-21T09:00', windowEnd: '2028-01-27T21:00' }],
+    openAllAt: '2028-01-28T09:00',
+  });
 });
 
 test.each([

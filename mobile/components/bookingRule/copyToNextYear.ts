@@ -8,12 +8,11 @@ import type { RuleFormValues } from './ruleFormValues';
 const YEAR_PATTERN = /\b20\d\d(?:\s?[-–/]\s?\d\d)?\b/g;
 
 /** Moves a season on by a year, with last year's first picking group last. */
-export function copyToNextYear(values: RuleFormValues): RuleFormValues {
+export function copyToNextYear(values: RuleFormValues, today: string): RuleFormValues {
   // Every time moves by the same number of days, so that a leap day changes no window's length.
   const firstTime = values.pickingGroups.at(0)?.windowStart ?? values.openAllAt;
   function moveTime(localDateTime: string) {
-    const firstDate = splitDateTime(firstTime).date;
-    return addDaysToDateTime(localDateTime, countDays(firstDate, addYears(firstDate, 1)));
+    return addDaysToDateTime(localDateTime, getDayOffset(splitDateTime(firstTime).date, today));
   }
 
   return {
@@ -28,6 +27,11 @@ export function copyToNextYear(values: RuleFormValues): RuleFormValues {
     })),
     openAllAt: values.openAllAt && moveTime(values.openAllAt),
   };
+}
+
+/** Returns a year in days, or the days until tomorrow if more, so that no window is in the past. */
+function getDayOffset(firstDate: string, today: string): number {
+  return Math.max(countDays(firstDate, addYears(firstDate, 1)), countDays(firstDate, today) + 1);
 }
 
 /** A season that ends with February keeps doing so in a leap year. */
