@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
+
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { showToast } from '@/components/ui/Toast';
 import { useDeleteBookingRule } from '@/hooks/useBookingRules';
 import type { BookingRule } from '@/services/api/generated';
-import { navigateBack } from '@/utils/navigation';
 
 export function DeleteRuleButton({ rule }: { rule: BookingRule }) {
   const deleteRule = useDeleteBookingRule();
@@ -10,7 +11,7 @@ export function DeleteRuleButton({ rule }: { rule: BookingRule }) {
   async function handleConfirm() {
     await deleteRule.mutateAsync({ path: { ruleId: rule.id } });
     showToast('Season deleted');
-    navigateBack(`/properties/${rule.propertyId}/rules`);
+    router.dismissTo(`/properties/${rule.propertyId}/rules`);
   }
 
   return (

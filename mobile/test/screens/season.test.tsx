@@ -121,6 +121,19 @@ test('deleting a season asks first and returns to the list', async () => {
   await waitFor(() => expect(app.getPathname()).toBe(LIST_URL));
 });
 
+test('deleting a new copy opens the list instead of the copied season', async () => {
+  mockApi('createBookingRule', buildBookingRule({ id: 'rule-2' }));
+  mockApi('deleteBookingRule', undefined);
+  const app = await renderApp(SEASON_URL);
+  await pressButton('Copy to next year');
+  await pressButton('Save');
+
+  await pressButton('Delete season');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(app.getPathname()).toBe(LIST_URL));
+});
+
 test('a season that someone deletes says so', async () => {
   await renderApp(SEASON_URL);
   await screen.findByText('Picking order');
