@@ -60,7 +60,7 @@ export function MemberNightsCard({
 const styles = StyleSheet.create({
   card: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { width: '24%', minWidth: 84 },
+  name: { width: '24%', minWidth: 100 },
   bar: { flex: 1 },
   count: { minWidth: 26, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

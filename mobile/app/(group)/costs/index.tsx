@@ -44,5 +44,5 @@ export default function CostsScreen() {
 }
 
 const styles = StyleSheet.create({
-  segments: { marginTop: spacing.md, marginHorizontal: spacing.lg },
+  segments: { marginTop: spacing.md, marginBottom: spacing.xs, marginHorizontal: spacing.lg },
 });
