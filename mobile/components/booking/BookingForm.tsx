@@ -10,6 +10,7 @@ import { EstimateSummary } from '@/components/cost/EstimateSummary';
 import { ExtraStepper } from '@/components/cost/ExtraStepper';
 import { useBookingPrices } from '@/components/cost/useBookingPrices';
 import { PropertyChips } from '@/components/property/PropertyChips';
+import { Banner } from '@/components/ui/Banner';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListCard } from '@/components/ui/ListCard';
@@ -69,13 +70,20 @@ export function BookingForm({
     showToast(editedBooking ? 'Stay updated' : 'Stay booked');
   }
 
+  const isRefused = Boolean(saveViolation ?? quote.data?.violation);
+  const resultBanner = saveViolation ? (
+    <Banner tone="danger" title={saveViolation} />
+  ) : (
+    <QuoteBanner dates={values} ownerId={values.userId} quote={quote} />
+  );
+
   return (
     <FormScreen
       title={editedBooking ? 'Edit stay' : 'New stay'}
       form={form}
       onSubmit={saveBooking}
       isSubmitDisabled={!hasDates}
-      errorMessage={saveViolation}
+      errorBanner={isRefused && resultBanner}
       summary={
         estimate ? (
           <EstimateSummary estimate={estimate} />
@@ -98,7 +106,7 @@ export function BookingForm({
         initialMonth={initialMonth}
         editedBooking={editedBooking}
       />
-      {!saveViolation && <QuoteBanner dates={values} ownerId={values.userId} quote={quote} />}
+      {!isRefused && resultBanner}
       <ListCard>
         <Stepper
           label="Guests"

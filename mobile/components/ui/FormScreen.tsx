@@ -20,8 +20,8 @@ type FormScreenProps<Values extends FieldValues> = {
   onSubmit: (values: Values) => Promise<unknown>;
   submitLabel?: string;
   isSubmitDisabled?: boolean;
-  /** The error of a field that may be scrolled out of view, to show above the button. */
-  errorMessage?: string;
+  /** An error that must not be scrolled out of view, to show above the button. */
+  errorBanner?: ReactNode;
   /** Content at the left of the submit button, such as a total. */
   summary?: ReactNode;
   fallbackHref?: Href;
@@ -36,7 +36,7 @@ export function FormScreen<Values extends FieldValues>({
   onSubmit,
   submitLabel = 'Save',
   isSubmitDisabled,
-  errorMessage,
+  errorBanner,
   summary,
   fallbackHref,
   headerAction,
@@ -46,7 +46,6 @@ export function FormScreen<Values extends FieldValues>({
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control: form.control,
   });
-  const footerError = errors.root?.message ?? errorMessage;
 
   return (
     <Screen
@@ -61,7 +60,11 @@ export function FormScreen<Values extends FieldValues>({
       contentStyle={styles.content}
       footer={
         <>
-          {footerError ? <Banner tone="danger" title={footerError} /> : null}
+          {errors.root?.message ? (
+            <Banner tone="danger" title={errors.root.message} />
+          ) : (
+            errorBanner
+          )}
           <View style={styles.footerRow}>
             {summary ? <View style={styles.fill}>{summary}</View> : null}
             <Button
