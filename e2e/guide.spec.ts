@@ -35,6 +35,18 @@ test('two people edit one guide at once and neither loses their work', async ({ 
   ]);
 });
 
+test('a long URL in a step wraps within the screen', async ({ openApp }) => {
+  const manualUrl = `https://example.com/${'manual'.repeat(15)}.pdf`;
+  const { admin, guide } = await createGroupWithGuide(photo);
+  const page = await openApp(`/guides/${guide.id}/edit`, { session: admin });
+  await pressButton(page, /^Edit step 1/);
+  await fillField(page, 'What to do', manualUrl);
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('checkbox').getByText(manualUrl)).toBeInViewport({ ratio: 1 });
+});
+
 test('a guide that was never opened shows its steps and photo offline', async ({ openApp }) => {
   const fixture = await createGroupWithGuide(photo);
   const page = await openApp('/more', { session: await addMember(fixture, 'Per Lindqvist') });

@@ -57,14 +57,16 @@ export function GuideDetail({ guide, property }: { guide: Guide; property: Prope
       onRefresh={refetch}
     >
       <Card style={styles.heading}>
-        <IconTile icon={icon} color={colors[color]} size={48} />
-        <View style={styles.title}>
-          <Text role="heading" variant="section">
-            {guide.title}
-          </Text>
-          <Text variant="label" tone="muted">
-            {property.name}
-          </Text>
+        <View style={styles.titleRow}>
+          <IconTile icon={icon} color={colors[color]} size={48} />
+          <View style={styles.title}>
+            <Text role="heading" variant="section">
+              {guide.title}
+            </Text>
+            <Text variant="label" tone="muted">
+              {property.name}
+            </Text>
+          </View>
         </View>
         {canManage && (
           <Button
@@ -105,5 +107,12 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  title: { flexGrow: 1, flexBasis: 140 },
+  titleRow: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: '100%',
+  },
+  title: { flexShrink: 1 },
 });

@@ -51,7 +51,8 @@ export function StepRow({ step, stepNumber, isChecked, onToggle, onOpenPhoto }: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  text: { flex: 1, alignSelf: 'center' },
+  // Without `minWidth`, a browser widens the text to fit its longest word.
+  text: { flex: 1, minWidth: 0, alignSelf: 'center' },
   photoButton: {
     maxWidth: 360,
     marginLeft: ORDER_MARKER_SIZE + spacing.md,
