@@ -18,7 +18,8 @@ type StepEditorCardProps = {
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
   onUploadingChange: (hasPendingUpload: boolean) => void;
-  onRemove: () => void;
+  /** Undefined for a guide's only step. */
+  onRemove: (() => void) | undefined;
 };
 
 /** One step in the editor: a summary row that expands to its fields. */
@@ -39,7 +40,7 @@ export function StepEditorCard({ isExpanded, ...fieldsProps }: StepEditorCardPro
             variant="label"
             tone={text ? 'default' : 'muted'}
             numberOfLines={2}
-            style={styles.fill}
+            style={styles.text}
           >
             {text || 'New step'}
           </Text>
@@ -80,14 +81,16 @@ function StepFields({
         onChange={([photoKey = '']) => photo.onChange(photoKey)}
         onPendingChange={onUploadingChange}
       />
-      <ConfirmButton
-        variant="link"
-        label="Delete step"
-        title={`Delete step ${index + 1}?`}
-        message="Its text and photo leave the guide when you save."
-        confirmLabel="Delete"
-        onConfirm={onRemove}
-      />
+      {onRemove && (
+        <ConfirmButton
+          variant="link"
+          label="Delete step"
+          title={`Delete step ${index + 1}?`}
+          message="Its text and photo are removed when you save."
+          confirmLabel="Delete"
+          onConfirm={onRemove}
+        />
+      )}
     </View>
   );
 }
@@ -100,7 +103,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingVertical: spacing.sm,
   },
-  fill: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   thumbnail: { width: 40, height: 40, borderRadius: radius.control },
   fields: { gap: spacing.lg, paddingVertical: spacing.lg },
 });

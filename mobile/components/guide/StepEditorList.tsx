@@ -53,7 +53,7 @@ export function StepEditorList({
             }
             onExpandedChange={(isExpanded) => setExpandedId(isExpanded ? id : undefined)}
             onUploadingChange={(hasPendingUpload) => onUploadingChange(id, hasPendingUpload)}
-            onRemove={() => remove(index)}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
           />
         )}
       />

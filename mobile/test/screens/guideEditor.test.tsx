@@ -95,6 +95,15 @@ test('a step is deleted after confirming', async () => {
   await saveAndExpectSteps([WATER_STEP]);
 });
 
+test('the only step cannot be deleted', async () => {
+  mockApi('listGuides', { items: [buildGuide({ steps: [DOOR_STEP] })] });
+
+  await openFirstStep();
+
+  expect(screen.getByLabelText('What to do')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete step' })).not.toBeOnTheScreen();
+});
+
 test('a picked photo is saved with its step', async () => {
   mockUploads();
   setPickedPhotos({ fileName: 'door.jpg' });
