@@ -1,4 +1,4 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useCurrentGroup } from '@/hooks/useGroups';
 import {
@@ -42,6 +42,12 @@ export function useGuestLink(guideId: string) {
   return useQuery(getGuestLinkOptions({ path: { guideId } }));
 }
 
+/** Caches the response, because a failed refetch would leave the revoked link on screen. */
 export function useRegenerateGuestLink() {
-  return useMutation({ ...regenerateGuestLinkMutation(), meta: { invalidates: ['getGuestLink'] } });
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...regenerateGuestLinkMutation(),
+    onSuccess: (link, { path }) =>
+      queryClient.setQueryData(getGuestLinkOptions({ path }).queryKey, link),
+  });
 }

@@ -4,12 +4,13 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { buildGuide } from '@/test/builders/guide';
 import { pressButton } from '@/test/interactions';
-import { mockApi } from '@/test/mockApi';
+import { mockApi, mockApiError } from '@/test/mockApi';
 import { renderApp } from '@/test/renderApp';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 
 const GUEST_URL = 'https://kinstay.example/guest/FIRST';
+const NEW_GUEST_URL = 'https://kinstay.example/guest/SECOND';
 const PRINT_FAILURE = 'That couldn’t be printed. Try again.';
 
 async function openDoorQr(guide = buildGuide()) {
@@ -67,17 +68,25 @@ test('closing the print dialog is not a failure', async () => {
   expect(screen.queryByText(PRINT_FAILURE)).not.toBeOnTheScreen();
 });
 
-test('a new code needs a confirmation, and is then the one that is printed', async () => {
-  const newLink = { url: 'https://kinstay.example/guest/SECOND' };
-  const regenerateLink = mockApi('regenerateGuestLink', newLink);
+test('a new code needs a confirmation', async () => {
+  const regenerateLink = mockApi('regenerateGuestLink', { url: NEW_GUEST_URL });
+  await openDoorQr();
+
+  await pressButton('Get a new code');
+
+  expect(await screen.findByText('Get a new code?')).toBeOnTheScreen();
+  expect(regenerateLink).not.toHaveBeenCalled();
+});
+
+test('a new code is printed even when the link cannot be refetched', async () => {
+  mockApi('regenerateGuestLink', { url: NEW_GUEST_URL });
   await openDoorQr();
   await pressButton('Get a new code');
-  expect(regenerateLink).not.toHaveBeenCalled();
-  mockApi('getGuestLink', newLink);
+  mockApiError('getGuestLink', 500, { code: 'internal', message: 'Something went wrong.' });
 
   await pressButton('Replace code');
   await screen.findByText('The new code is ready to print');
   await pressButton('Print sign');
 
-  expect(getPrintedHtml()).toContain(newLink.url);
+  expect(getPrintedHtml()).toContain(NEW_GUEST_URL);
 });
