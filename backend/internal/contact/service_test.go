@@ -17,7 +17,7 @@ func startWithContact(t *testing.T) (*testutil.Group, api.Contact) {
 	return group, group.CreateContact(testutil.NewContactInput())
 }
 
-func TestAMemberReadsAContactWithCleanTextAndADialableNumber(t *testing.T) {
+func TestAMemberReadsAContactWithNormalizedTextAndADialableNumber(t *testing.T) {
 	t.Parallel()
 	group := testutil.StartGroup(t)
 

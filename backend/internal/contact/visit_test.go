@@ -51,7 +51,7 @@ func TestVisitsAreListedByDateLatestFirst(t *testing.T) {
 	assert.Equal(t, expected, group.ListContacts()[0].RecentVisits)
 }
 
-func TestEachContactCarriesItsOwnTenLatestVisits(t *testing.T) {
+func TestEachContactIncludesItsOwnTenLatestVisits(t *testing.T) {
 	t.Parallel()
 	group, plumber := startWithContact(t)
 	caretakerVisits := createVisits(group.Member, group.CreateContact(api.ContactInput{Name: "Ray Okafor"}), 1)

@@ -72,7 +72,7 @@ func TestTheGuestPageIsNotIndexedOrStoredAndSendsNoReferrer(t *testing.T) {
 	assert.Equal(t, "no-referrer", page.Header.Get("Referrer-Policy"))
 }
 
-func TestMarkupInAGuideStaysText(t *testing.T) {
+func TestMarkupInAGuideIsEscaped(t *testing.T) {
 	t.Parallel()
 	group := testutil.StartGroup(t)
 	input := testutil.NewGuideInput(`Keep it <18° & <i>"dry"</i>`)
@@ -119,7 +119,7 @@ func TestATokenOpensNoPhotoOutsideItsGuide(t *testing.T) {
 	getAsGuest(group, photosPath+group.Admin.SetAvatar().String()).RequireStatus(http.StatusNotFound)
 }
 
-func TestAnOldCodeGetsAFriendlyPageAndNoPhotos(t *testing.T) {
+func TestARevokedTokenGetsTheNotFoundPageAndNoPhotos(t *testing.T) {
 	t.Parallel()
 	group := testutil.StartGroup(t)
 	guide, photoKey := createPhotoGuide(group)

@@ -42,7 +42,7 @@ func TestGuidesOfEveryPropertyAreListedByKindAndTitle(t *testing.T) {
 	assert.Equal(t, []string{"Check-in", "Storm", "boat", "Sauna"}, actual)
 }
 
-func TestTextIsCleanedAndKeepsItsLineBreaks(t *testing.T) {
+func TestTextIsNormalizedAndKeepsItsLineBreaks(t *testing.T) {
 	t.Parallel()
 	input := testutil.NewGuideInput(" Wi-Fi: Lake\r\nPassword: loon \n")
 	input.Title = "  Getting   online "
