@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import * as api from '@/services/api/generated';
 import { createGroupWithAlbum } from '@/test/server/albums';
@@ -16,6 +16,16 @@ import {
 
 function getThumbnails(page: Page) {
   return getLoadedImages(getButton(page, /^Photo \d+, by/));
+}
+
+/** Returns the RGBA values of the top left pixel of `image`. */
+function readFirstPixel(image: Locator) {
+  return image.evaluate(async (element: HTMLImageElement) => {
+    await element.decode();
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context?.drawImage(element, 0, 0);
+    return Array.from(context?.getImageData(0, 0, 1, 1).data ?? []);
+  });
 }
 
 async function listPhotos(album: api.Album, { token }: Account) {
@@ -64,6 +74,16 @@ test('a small photo is not enlarged', async ({ openApp }) => {
 
   await expect(getThumbnails(page)).toHaveCount(1);
   expect(await listPhotos(album, admin)).toMatchObject([{ width: 800, height: 600 }]);
+});
+
+test('a transparent image is stored on white', async ({ openApp }) => {
+  const { admin, album } = await createGroupWithAlbum();
+  const page = await openApp(`/albums/${album.id}`, { session: admin });
+  const buffer = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="80" height="60"/>');
+
+  await pickPhotos(page, [{ name: 'map.svg', mimeType: 'image/svg+xml', buffer }]);
+
+  expect(await readFirstPixel(getThumbnails(page))).toEqual([255, 255, 255, 255]);
 });
 
 test('files that the browser cannot decode are named, and the others upload', async ({

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { measureImage } from './devicePhotos';
+import { fillTransparentAreas, measureImage } from './devicePhotos';
 import type { PickedPhoto } from './types';
 
 const MAX_LONG_EDGE = 2048;
@@ -14,10 +14,11 @@ export class PhotoDecodeError extends Error {}
 export async function compressPhoto(photo: PickedPhoto): Promise<string> {
   try {
     const { width, height } = await measureImage(photo.uri);
+    const scale = Math.min(1, MAX_LONG_EDGE / Math.max(width, height));
+    const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
     const context = ImageManipulator.manipulate(photo.uri);
-    if (Math.max(width, height) > MAX_LONG_EDGE) {
-      context.resize(width > height ? { width: MAX_LONG_EDGE } : { height: MAX_LONG_EDGE });
-    }
+    if (scale < 1) context.resize(size);
+    fillTransparentAreas(context, size);
     const image = await context.renderAsync();
     const { uri } = await image.saveAsync({ format: selectFormat(photo), compress: JPEG_QUALITY });
     context.release();

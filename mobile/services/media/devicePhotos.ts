@@ -1,4 +1,4 @@
-import { ImageManipulator } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageManipulatorContext } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { parseExifDateTime } from '@/utils/exif';
@@ -44,6 +44,9 @@ export async function measureImage(uri: string): Promise<ImageSize> {
   image.release();
   return size;
 }
+
+/** expo-image-manipulator can draw a background only on web. */
+export function fillTransparentAreas(_context: ImageManipulatorContext, _size: ImageSize): void {}
 
 export async function appendFile(form: FormData, field: string, uri: string, name: string) {
   // React Native streams a part of this shape from disk. The DOM's types do not describe it.

@@ -1,3 +1,5 @@
+import type { ImageManipulatorContext } from 'expo-image-manipulator';
+
 import type { ImageSize, PickResult } from './types';
 
 /**
@@ -33,6 +35,11 @@ export async function measureImage(uri: string): Promise<ImageSize> {
   image.src = uri;
   await image.decode();
   return { width: image.naturalWidth, height: image.naturalHeight };
+}
+
+/** Makes the transparent areas of an image of `size` white. In a JPEG they would turn black. */
+export function fillTransparentAreas(context: ImageManipulatorContext, size: ImageSize): void {
+  context.extent({ ...size, backgroundColor: 'white' });
 }
 
 export async function appendFile(form: FormData, field: string, uri: string, name: string) {
