@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { PhotoField } from '@/components/media/PhotoField';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { PostInput } from '@/services/api/generated';
@@ -23,6 +24,7 @@ const MAX_PHOTO_COUNT = 4;
 /** The screen that writes or edits a post. */
 export function PostForm({ defaultValues, children, ...screenProps }: PostFormProps) {
   const form = useForm({ defaultValues });
+  const { isDirty } = useFormState({ control: form.control });
   const [hasPendingUploads, setHasPendingUploads] = useState(false);
   return (
     <FormScreen
@@ -44,6 +46,8 @@ export function PostForm({ defaultValues, children, ...screenProps }: PostFormPr
       <Controller
         control={form.control}
         name="photoKeys"
+        // A photo resolves the error of an empty `body`.
+        rules={{ deps: 'body' }}
         render={({ field, fieldState }) => (
           <PhotoField
             label="Photos"
@@ -56,6 +60,8 @@ export function PostForm({ defaultValues, children, ...screenProps }: PostFormPr
           />
         )}
       />
+      {/* FormScreen guards a dirty form, but a pending upload is not among its values yet. */}
+      <DiscardGuard hasUnsavedChanges={hasPendingUploads && !isDirty} />
     </FormScreen>
   );
 }

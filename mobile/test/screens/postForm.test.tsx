@@ -63,6 +63,32 @@ test('a refused post keeps its text and shows the reason', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('The dock is in');
 });
 
+test('adding a photo clears the error of an empty post', async () => {
+  const message = 'Write something or add a photo.';
+  mockApiError('createPost', 422, { code: 'invalid_field', field: 'body', message });
+  mockUploads();
+  setPickedPhotos({ fileName: 'dock.jpg' });
+  await renderApp('/posts/new');
+  await pressButton('Post');
+  await screen.findByText(message);
+
+  await pressButton('Add photos');
+
+  await waitFor(() => expect(screen.queryByText(message)).not.toBeOnTheScreen());
+});
+
+test('closing a post whose only photo is still uploading asks first', async () => {
+  mockApi('uploadMedia', () => new Promise(() => {}));
+  setPickedPhotos({ fileName: 'dock.jpg' });
+  await renderApp('/posts/new');
+  await pressButton('Add photos');
+  await screen.findByLabelText('Uploading dock.jpg');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
 test('a retry after a lost response edits the post that was stored', async () => {
   const firstAttempt = mockApiError('createPost', 500, serverError);
   const updatePost = mockApi('updatePost', undefined);
