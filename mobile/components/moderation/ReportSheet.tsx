@@ -23,6 +23,8 @@ export function ReportSheet({ isOpen, target, onReported, onClose }: ReportSheet
   const createReport = useCreateReport();
   const form = useForm({ defaultValues: { reason: '' } });
   const currentReason = useWatch({ control: form.control, name: 'reason' });
+  // A common reason replaces the field's text, so none is offered once the user has typed their own.
+  const hasTypedReason = currentReason !== '' && !COMMON_REASONS.includes(currentReason);
 
   async function handleSubmit(body: { reason: string }) {
     await createReport.mutateAsync({ path: target, body });
@@ -40,20 +42,22 @@ export function ReportSheet({ isOpen, target, onReported, onClose }: ReportSheet
     >
       <Text tone="muted">
         You won’t see it again. An admin of the author’s family decides whether to remove it for
-        everyone, and sees your name only if that is your family too. The author never does.
+        everyone. Your name is never shown to the author or to another family.
       </Text>
       <FormTextField control={form.control} name="reason" label="What’s wrong?" multiline />
-      <View role="radiogroup" aria-label="Common reasons" style={styles.reasons}>
-        {COMMON_REASONS.map((reason) => (
-          <Chip
-            key={reason}
-            role="radio"
-            label={reason}
-            isSelected={reason === currentReason}
-            onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-          />
-        ))}
-      </View>
+      {!hasTypedReason && (
+        <View role="radiogroup" aria-label="Common reasons" style={styles.reasons}>
+          {COMMON_REASONS.map((reason) => (
+            <Chip
+              key={reason}
+              role="radio"
+              label={reason}
+              isSelected={reason === currentReason}
+              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+            />
+          ))}
+        </View>
+      )}
     </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPost, buildReport, OWN_AUTHOR } from '@/test/builders/content';
 import { buildGroup } from '@/test/builders/group';
-import { pressButton, pressControl } from '@/test/interactions';
+import { fillField, pressButton, pressControl } from '@/test/interactions';
 import { mockApi } from '@/test/mockApi';
 import { renderApp } from '@/test/renderApp';
 
@@ -34,6 +34,15 @@ test('a reported post leaves the feed', async () => {
     path: { targetType: 'post', targetId: 'post-1' },
     body: { reason: 'Spam' },
   });
+});
+
+test('no common reason is offered in place of a typed one', async () => {
+  await openPostMenu();
+  await pressButton('Report post');
+
+  await fillField('What’s wrong?', 'It is aimed at me');
+
+  expect(screen.queryByRole('radio', { name: 'Spam' })).not.toBeOnTheScreen();
 });
 
 test('a blocked author’s posts leave the feed', async () => {
