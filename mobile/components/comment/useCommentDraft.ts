@@ -41,5 +41,10 @@ export function useCommentDraft(target: ContentTarget, onSend: (commentId: strin
     form.setFocus('body');
   }
 
-  return { form, parent, submitDraft, startReply, cancelReply: () => setParent(undefined) };
+  function cancelReply() {
+    setParent(undefined);
+    form.clearErrors();
+  }
+
+  return { form, parent, submitDraft, startReply, cancelReply };
 }

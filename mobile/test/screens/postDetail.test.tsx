@@ -48,6 +48,20 @@ test('the comment being answered is quoted above the field', async () => {
   expect(screen.getByText('“Count me in”')).toBeOnTheScreen();
 });
 
+test('cancelling a refused reply clears its error', async () => {
+  const message = 'The comment you’re replying to has been removed.';
+  mockApiError('createComment', 422, { code: 'invalid_field', field: 'parentId', message });
+  await renderApp('/posts/post-1');
+  await pressButton('Reply to Per Lindqvist');
+  await fillField('Write a reply', 'Bring the ladder');
+  await pressButton('Send');
+  await screen.findByText(message);
+
+  await pressButton('Cancel reply');
+
+  expect(screen.queryByText(message)).not.toBeOnTheScreen();
+});
+
 test('a comment from another group on a family post names that group', async () => {
   const author = { id: 'user-9', displayName: 'Ben Okafor', groupName: 'Okafor family' };
   mockApi('listComments', { items: [buildComment({ author })] });
