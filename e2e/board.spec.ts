@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import * as api from '@/services/api/generated';
@@ -12,6 +14,9 @@ import {
   pressButton,
   pressTab,
 } from './support/interactions';
+
+/** Taller than the viewport. */
+const LONG_TEXT = 'Nails\n'.repeat(60);
 
 /** Posts from the open Board tab, to the audience that it shows. */
 async function writePost(page: Page, body: string): Promise<void> {
@@ -94,4 +99,36 @@ test('a family that accepts a community link reads and answers community posts',
 
   await pressButton(page, '1 comment');
   await expect(getVisibleText(page, 'We’ll be there')).toBeVisible();
+});
+
+test('a sent reply scrolls into view at the end of a long thread', async ({ openApp }) => {
+  const fixture = await createGroupWithProperty();
+  const post = await createFamilyPost(fixture, fixture.admin, 'What do we need?');
+  const { token } = await addMember(fixture, 'Per Lindqvist');
+  const options = { auth: token, path: { targetType: 'post', targetId: post.id } } as const;
+  const parentId = randomUUID();
+  await api.createComment({ ...options, body: { id: parentId, body: 'Here is my list' } });
+  await api.createComment({ ...options, body: { id: randomUUID(), parentId, body: LONG_TEXT } });
+  const page = await openApp(`/posts/${post.id}`, { session: fixture.admin });
+  await getButton(page, 'Reply to Per Lindqvist').first().click();
+  await fillField(page, 'Write a reply', 'And a ladder');
+
+  await pressButton(page, 'Send');
+
+  await expect(getButton(page, 'Reply to Maja Berg')).toBeInViewport();
+});
+
+test('the reaction picker opens on screen from a button at the bottom edge', async ({
+  openApp,
+}) => {
+  const fixture = await createGroupWithProperty();
+  const post = await createFamilyPost(fixture, fixture.admin, LONG_TEXT);
+  const page = await openApp(`/posts/${post.id}`, { session: fixture.admin });
+  await getButton(page, 'React to this post').evaluate((button) =>
+    button.scrollIntoView({ block: 'end' }),
+  );
+
+  await pressButton(page, 'React to this post');
+
+  await expect(page.getByRole('checkbox', { name: 'Heart' })).toBeInViewport({ ratio: 1 });
 });

@@ -52,9 +52,16 @@ export function CommentScreen({
   });
 
   function revealSentComment(_width: number, contentHeight: number) {
-    if (threads.at(-1)?.id !== sentCommentIdRef.current) return;
+    const sentComment = query.data?.find(({ id }) => id === sentCommentIdRef.current);
+    if (!sentComment) return;
     sentCommentIdRef.current = null;
-    listRef.current?.scrollToOffset({ offset: contentHeight });
+    if (!sentComment.parentId) {
+      listRef.current?.scrollToOffset({ offset: contentHeight });
+      return;
+    }
+    const index = threads.findIndex(({ id }) => id === sentComment.parentId);
+    // Deferred until after the layout event that gives the list the thread's new height.
+    setTimeout(() => listRef.current?.scrollToIndex({ index, viewPosition: 1 }));
   }
 
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Emoji } from '@/services/api/generated';
-import { radius, sizes, useTheme } from '@/theme';
+import { radius, sizes, spacing, useTheme } from '@/theme';
 
 import { EMOJI_NAMES } from './emojis';
 
@@ -11,12 +11,18 @@ const EMOJIS = Object.keys(EMOJI_NAMES) as Emoji[];
 
 type EmojiPickerProps = { selectedEmojis: Emoji[]; onPress: (emoji: Emoji) => void };
 
+/** Floats above its parent, because the space below may be off the screen. */
 export function EmojiPicker({ selectedEmojis, onPress }: EmojiPickerProps) {
   const { colors } = useTheme();
+  const surfaceStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    boxShadow: `0 2px 8px ${colors.backdrop}`,
+  };
   const selectedStyle = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
   return (
     <View style={styles.frame}>
-      <View style={[styles.picker, { backgroundColor: colors.background }]}>
+      <View style={[styles.picker, surfaceStyle]}>
         {EMOJIS.map((emoji) => (
           <Touchable
             key={emoji}
@@ -40,9 +46,21 @@ export function EmojiPicker({ selectedEmojis, onPress }: EmojiPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  // In a narrow card the row extends into the left padding, so that its targets keep their size.
-  frame: { alignSelf: 'flex-end', width: '100%', minWidth: EMOJIS.length * sizes.touchTarget },
-  picker: { flexDirection: 'row', alignSelf: 'flex-start', borderRadius: sizes.touchTarget / 2 },
+  // In a narrow card the row extends to the left, so that its targets keep their size.
+  frame: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: '100%',
+    width: '100%',
+    minWidth: EMOJIS.length * sizes.touchTarget,
+    pointerEvents: 'box-none',
+  },
+  picker: {
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    borderRadius: radius.round,
+    borderWidth: 1,
+  },
   option: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

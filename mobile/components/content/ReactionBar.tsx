@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useReactions } from '@/hooks/useReactions';
 import type { Emoji, ReactionCount } from '@/services/api/generated';
-import { radius, sizes, spacing, useTheme } from '@/theme';
+import { radius, sizes, useTheme } from '@/theme';
 import type { ContentTarget } from '@/utils/contentTarget';
 
 import { EmojiPicker } from './EmojiPicker';
@@ -43,36 +43,34 @@ export function ReactionBar({ target, reactions: savedReactions, children }: Rea
   return (
     <View>
       <View style={styles.row}>
-        <View style={styles.pills}>
-          {reactions.map(({ emoji, count, hasReacted }) => (
-            <Touchable
-              key={emoji}
-              role="checkbox"
-              aria-label={`${EMOJI_NAMES[emoji]}, ${count}`}
-              aria-checked={hasReacted}
-              onPress={() => handleToggle(emoji)}
-              style={styles.target}
-            >
-              <View style={getPillStyle(hasReacted)}>
-                <Text bold variant="label">
-                  {emoji} {count}
-                </Text>
-              </View>
-            </Touchable>
-          ))}
+        {reactions.map(({ emoji, count, hasReacted }) => (
           <Touchable
-            aria-label={`React to this ${target.targetType}`}
-            aria-expanded={isPickerOpen}
-            onPress={() => setIsPickerOpen(!isPickerOpen)}
+            key={emoji}
+            role="checkbox"
+            aria-label={`${EMOJI_NAMES[emoji]}, ${count}`}
+            aria-checked={hasReacted}
+            onPress={() => handleToggle(emoji)}
             style={styles.target}
           >
-            <View style={getPillStyle(isPickerOpen)}>
-              <Icon name="happy-outline" size={18} tone="muted" />
-              <Icon name="add" size={12} tone="muted" />
+            <View style={getPillStyle(hasReacted)}>
+              <Text bold variant="label">
+                {emoji} {count}
+              </Text>
             </View>
           </Touchable>
-        </View>
-        {children}
+        ))}
+        <Touchable
+          aria-label={`React to this ${target.targetType}`}
+          aria-expanded={isPickerOpen}
+          onPress={() => setIsPickerOpen(!isPickerOpen)}
+          style={styles.target}
+        >
+          <View style={getPillStyle(isPickerOpen)}>
+            <Icon name="happy-outline" size={18} tone="muted" />
+            <Icon name="add" size={12} tone="muted" />
+          </View>
+        </Touchable>
+        <View style={styles.trailing}>{children}</View>
       </View>
       {isPickerOpen && <EmojiPicker selectedEmojis={ownEmojis} onPress={handleToggle} />}
     </View>
@@ -80,8 +78,8 @@ export function ReactionBar({ target, reactions: savedReactions, children }: Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  pills: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  trailing: { marginLeft: 'auto' },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
