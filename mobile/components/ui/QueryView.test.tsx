@@ -42,3 +42,9 @@ test('cached data stays on screen after a failed refetch', () => {
 
   expect(screen.getByText('Lake House')).toBeOnTheScreen();
 });
+
+test('a 404 offers no retry', () => {
+  renderQuery({ error: { isAxiosError: true, response: { status: 404 } } });
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+});

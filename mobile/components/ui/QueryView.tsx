@@ -1,7 +1,7 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getErrorMessage } from '@/services/api/errors';
+import { getErrorMessage, isPermanentError } from '@/services/api/errors';
 
 import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
@@ -35,7 +35,9 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
       <EmptyState
         icon="alert-circle"
         title={getErrorMessage(query.error)}
-        action={{ label: 'Retry', onPress: query.refetch }}
+        action={
+          isPermanentError(query.error) ? undefined : { label: 'Retry', onPress: query.refetch }
+        }
       />
     );
   }
