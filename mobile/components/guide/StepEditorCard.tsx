@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1, minWidth: 0 },
+  text: { flex: 1 },
   thumbnail: { width: 40, height: 40, borderRadius: radius.control },
   fields: { gap: spacing.lg, paddingVertical: spacing.lg },
 });

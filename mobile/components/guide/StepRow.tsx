@@ -51,8 +51,7 @@ export function StepRow({ step, stepNumber, isChecked, onToggle, onOpenPhoto }: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  // Without `minWidth`, a browser widens the text to fit its longest word.
-  text: { flex: 1, minWidth: 0, alignSelf: 'center' },
+  text: { flex: 1, alignSelf: 'center' },
   photoButton: {
     maxWidth: 360,
     marginLeft: ORDER_MARKER_SIZE + spacing.md,

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   },
   centered: { maxWidth: sizes.dialogWidth, maxHeight: 680, borderRadius: radius.dialog },
   fill: { flex: 1 },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

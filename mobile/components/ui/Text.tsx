@@ -23,6 +23,7 @@ export function Text({
   return (
     <NativeText
       style={[
+        styles.text,
         typography[variant],
         { color: color ?? getToneColors(colors, tone).foreground },
         bold && styles.bold,
@@ -34,5 +35,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // Without `minWidth`, a browser widens text in a row to fit its longest word.
+  text: { minWidth: 0 },
   bold: { fontWeight: '600' },
 });
