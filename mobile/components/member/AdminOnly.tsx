@@ -21,7 +21,7 @@ export function AdminOnly({ title, propertyId, children }: AdminOnlyProps) {
     <Screen header={<ScreenHeader title={title} fallbackHref="/more" />}>
       <EmptyState
         icon="lock-closed"
-        title="Only an admin can change this"
+        title="Only an admin can open this"
         message={`Ask an admin of ${group.name}.`}
       />
     </Screen>

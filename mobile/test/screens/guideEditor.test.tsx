@@ -220,6 +220,6 @@ test.each([NEW_GUIDE_URL, EDIT_GUIDE_URL, '/guides/guide-1/qr'])(
 
     await renderApp(url);
 
-    expect(await screen.findByText('Only an admin can change this')).toBeOnTheScreen();
+    expect(await screen.findByText('Only an admin can open this')).toBeOnTheScreen();
   },
 );

@@ -54,7 +54,7 @@ test('the admin of another property cannot open the editor', async () => {
 
   await renderApp(EDITOR_URL);
 
-  expect(await screen.findByText('Only an admin can change this')).toBeOnTheScreen();
+  expect(await screen.findByText('Only an admin can open this')).toBeOnTheScreen();
 });
 
 test('a first start and days per turn fill in the windows', async () => {

@@ -33,7 +33,7 @@ test.each(['/properties', '/properties/new', '/properties/property-1'])(
 
     await renderApp(url);
 
-    expect(await screen.findByText('Only an admin can change this')).toBeOnTheScreen();
+    expect(await screen.findByText('Only an admin can open this')).toBeOnTheScreen();
   },
 );
 
