@@ -34,6 +34,8 @@ func registerWebApp(router gin.IRouter, webDirectory string) {
 			c.Header("Cache-Control", "public, max-age=31536000, immutable")
 		default:
 			c.Header("Cache-Control", "no-cache")
+			// After a rollback the cached page is newer than the file, and its script no longer exists.
+			c.Request.Header.Del("If-Modified-Since")
 		}
 		if !isFile {
 			// Any other path is one of the app's own routes.

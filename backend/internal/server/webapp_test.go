@@ -44,6 +44,15 @@ func TestRootAndDeepLinksServeTheIndexPageWithRevalidation(t *testing.T) {
 	}
 }
 
+func TestIndexPageReplacesANewerCachedCopyAfterARollback(t *testing.T) {
+	t.Parallel()
+	header := http.Header{"If-Modified-Since": {"Fri, 31 Dec 9999 00:00:00 GMT"}}
+
+	actual := startWebApp(t).SendRequest(http.MethodGet, "/app/", header, nil)
+
+	assert.Equal(t, indexHTML, string(actual.Body))
+}
+
 func TestIndexPageLoadsOnlyFromItsOriginAndSendsNoReferrer(t *testing.T) {
 	t.Parallel()
 
