@@ -1,4 +1,4 @@
-// Command dev is the development server: the production code with fake outside services, a movable
+// Command dev is the development server: the production code with fake external services, a settable
 // clock and demo data.
 package main
 

@@ -34,7 +34,7 @@ type Config struct {
 	WebDirectory string `env:"WEB_DIRECTORY"`
 	// MediaDirectory holds the uploaded photos. Every instance needs the same one.
 	MediaDirectory string `env:"MEDIA_DIRECTORY" envDefault:"media"`
-	// TrustedProxies lists the IP addresses and CIDR ranges whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the IP addresses and CIDR ranges whose X-Forwarded-For header is trusted.
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 	// AllowedOrigins lists the CORS origins. It defaults to those of PublicURL and AppURL.
 	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`

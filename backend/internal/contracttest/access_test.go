@@ -18,7 +18,7 @@ func TestEveryOperationRefusesASignedOutCaller(t *testing.T) {
 
 	var actualPublicIDs []string
 	for _, operation := range listOperations(t) {
-		path := pathParameter.ReplaceAllString(operation.path, uuid.NewString())
+		path := pathParameterPattern.ReplaceAllString(operation.path, uuid.NewString())
 		if client.SendJSON(operation.method, path, nil).Status != http.StatusUnauthorized {
 			actualPublicIDs = append(actualPublicIDs, operation.id)
 		}

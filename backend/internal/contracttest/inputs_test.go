@@ -58,7 +58,7 @@ func (o operation) replaceInput(r request, target input, literal string) request
 	parameterValue := strings.ReplaceAll(strings.Trim(literal, `"`), `\u0000`, "\x00")
 	switch target.location {
 	case openapi3.ParameterInPath:
-		index := slices.Index(pathParameter.FindAllString(o.path, -1), "{"+target.keys[0]+"}")
+		index := slices.Index(pathParameterPattern.FindAllString(o.path, -1), "{"+target.keys[0]+"}")
 		r.pathValues = slices.Clone(r.pathValues)
 		r.pathValues[index] = url.PathEscape(parameterValue)
 	case openapi3.ParameterInQuery:

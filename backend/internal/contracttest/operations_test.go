@@ -86,7 +86,7 @@ type operation struct {
 	bodySchema *openapi3.Schema
 }
 
-var pathParameter = regexp.MustCompile(`\{\w+\}`)
+var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
 
 func listOperations(t *testing.T) []operation {
 	t.Helper()
@@ -119,7 +119,7 @@ func findBodySchema(definition *openapi3.Operation) *openapi3.Schema {
 }
 
 func (o operation) sendRequest(client *testutil.Client, r request) *testutil.Response {
-	path := fmt.Sprintf(pathParameter.ReplaceAllString(o.path, "%v"), r.pathValues...)
+	path := fmt.Sprintf(pathParameterPattern.ReplaceAllString(o.path, "%v"), r.pathValues...)
 	return client.SendJSON(o.method, path+"?"+r.query, r.body)
 }
 

@@ -40,8 +40,8 @@ func Open(databaseURL string, clock clockwork.Clock) (*gorm.DB, error) {
 	return db, nil
 }
 
-// sendUUIDsAsText spares pgx a failed binary encoding and a parse of every uuid.UUID parameter, whose
-// Value method returns a string.
+// sendUUIDsAsText avoids a failed binary encoding and a parse in pgx for every uuid.UUID parameter,
+// whose Value method returns a string.
 func sendUUIDsAsText(_ context.Context, connection *pgx.Conn) error {
 	codec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}
 	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: codec})

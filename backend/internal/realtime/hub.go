@@ -1,6 +1,7 @@
 package realtime
 
 import (
+	"errors"
 	"slices"
 	"sync"
 
@@ -11,6 +12,9 @@ import (
 
 // eventBufferSize is how many undelivered events a socket may have before it is closed.
 const eventBufferSize = 256
+
+// ErrNotListening means that the hub has no LISTEN connection.
+var ErrNotListening = errors.New("realtime listener is not connected")
 
 // subscription is the hub's side of one socket. The hub closes events to end it.
 type subscription struct {

@@ -17,11 +17,12 @@ import (
 
 // Network deadlines use the system clock, because the operating system enforces them.
 const (
-	pingInterval      = 25 * time.Second
-	pongTimeout       = 60 * time.Second
-	writeTimeout      = 10 * time.Second
-	maxInboundMessage = 512
+	pingInterval = 25 * time.Second
+	pongTimeout  = 60 * time.Second
+	writeTimeout = 10 * time.Second
 )
+
+const maxInboundMessageBytes = 512
 
 // The token in the URL authenticates the socket, not a cookie, so any origin may connect.
 var upgrader = websocket.Upgrader{CheckOrigin: func(*http.Request) bool { return true }}
@@ -53,7 +54,7 @@ func (h *Handler) OpenEventStream(c *gin.Context) error {
 	ctx := c.Request.Context()
 	sub, ok := h.hub.subscribe(caller.GetUserID(ctx), caller.GetSessionID(ctx))
 	if !ok {
-		return apperror.Unavailable("Live updates are unavailable right now.", errors.New("realtime listener is not connected"))
+		return apperror.Unavailable("Live updates are unavailable right now.", ErrNotListening)
 	}
 	defer h.hub.unsubscribe(sub)
 	// The session and groups are read after subscribing, so that a concurrent sign-out or membership
@@ -104,7 +105,7 @@ func writeEvents(socket *websocket.Conn, events <-chan api.RealtimeEvent) {
 // processed during a read.
 func discardMessages(socket *websocket.Conn) error {
 	extendDeadline := func(string) error { return socket.SetReadDeadline(time.Now().Add(pongTimeout)) }
-	socket.SetReadLimit(maxInboundMessage)
+	socket.SetReadLimit(maxInboundMessageBytes)
 	socket.SetPongHandler(extendDeadline)
 	err := extendDeadline("")
 	for err == nil {

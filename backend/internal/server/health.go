@@ -2,7 +2,6 @@ package server
 
 import (
 	"context"
-	"errors"
 
 	"gorm.io/gorm"
 
@@ -18,7 +17,7 @@ type healthHandler struct {
 func (h *healthHandler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
 	// The listener is checked first, because a query to an unresponsive database would block.
 	if !h.hub.IsListening() {
-		return nil, newDatabaseUnavailableError(errors.New("realtime listener is not connected"))
+		return nil, newDatabaseUnavailableError(realtime.ErrNotListening)
 	}
 	if err := gorm.G[any](h.db).Exec(ctx, "SELECT 1"); err != nil {
 		return nil, newDatabaseUnavailableError(err)

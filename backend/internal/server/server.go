@@ -23,7 +23,7 @@ import (
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	// transferTimeout leaves time for a photo on a weak signal.
+	// transferTimeout allows for a photo upload over a slow connection.
 	transferTimeout = 5 * time.Minute
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 15 * time.Second
