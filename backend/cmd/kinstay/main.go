@@ -4,6 +4,7 @@ package main
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"net"
 	"os"
@@ -16,6 +17,7 @@ import (
 	"kinstay/internal/config"
 	"kinstay/internal/database"
 	"kinstay/internal/mail"
+	"kinstay/internal/media"
 	"kinstay/internal/notification"
 	"kinstay/internal/server"
 	"kinstay/internal/weather"
@@ -41,6 +43,9 @@ func runServer(logger *slog.Logger) error {
 	mailer, err := mail.NewSMTPMailer(smtpSettings)
 	if err != nil {
 		return err
+	}
+	if err := media.NewFileStore(settings.MediaDirectory).CheckWritable(); err != nil {
+		return fmt.Errorf("MEDIA_DIRECTORY is not writable: %w", err)
 	}
 
 	if err := database.Migrate(settings.DatabaseURL); err != nil {

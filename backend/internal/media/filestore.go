@@ -30,6 +30,18 @@ func NewFileStore(rootDirectory string) FileStore {
 	return FileStore{rootDirectory: rootDirectory}
 }
 
+// CheckWritable creates the root directory, and fails unless a file can be stored in it.
+func (f FileStore) CheckWritable() error {
+	if err := os.MkdirAll(f.rootDirectory, 0o700); err != nil {
+		return err
+	}
+	file, err := os.CreateTemp(f.rootDirectory, "*.tmp")
+	if err != nil {
+		return err
+	}
+	return errors.Join(file.Close(), os.Remove(file.Name()))
+}
+
 // ServeFile answers with one size of an upload. The caller has authorized the request.
 func (f FileStore) ServeFile(c *gin.Context, storageKey uuid.UUID, size api.MediaSize, cacheControl string) error {
 	file, err := os.Open(f.getFilePath(storageKey, size))
