@@ -42,6 +42,13 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 }));
 jest.mock('zustand', () => jest.requireActual('./fakes/zustand'));
 
+// Jest does no layout, so a measured view starts as wide as the window.
+jest.mock('@/hooks/useLayoutWidth', () => {
+  const { useLayoutWidth } = jest.requireActual('@/hooks/useLayoutWidth');
+  const { width } = jest.requireActual('react-native').Dimensions.get('window');
+  return { useLayoutWidth: () => useLayoutWidth(width) };
+});
+
 // FlashList renders only the rows that fit. Its own `jestSetup` refers to a removed export.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

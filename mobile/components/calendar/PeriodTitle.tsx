@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { sizes, typography } from '@/theme';
 import { getYear } from '@/utils/dates';
 import { formatMonth } from '@/utils/formatDate';
@@ -33,7 +34,7 @@ function getTitle({ mode, month }: CalendarPeriod, width: number): string {
 /** The month or year on screen, fitted to the space left in its row. It opens the picker. */
 export function PeriodTitle({ period }: { period: CalendarPeriod }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [width, setWidth] = useState(Infinity);
+  const { width, onLayout } = useLayoutWidth(Infinity);
   const title = getTitle(period, width);
 
   function selectMonth(month: string) {
@@ -42,7 +43,7 @@ export function PeriodTitle({ period }: { period: CalendarPeriod }) {
   }
 
   return (
-    <View style={styles.container} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.container} onLayout={onLayout}>
       <Touchable
         aria-label={`${getTitle(period, Infinity)}, choose a ${period.mode}`}
         onPress={() => setIsPickerOpen(true)}

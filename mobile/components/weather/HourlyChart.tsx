@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/ui/Text';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { formatHour } from '@/utils/formatDate';
 import { joinDateTime, splitDateTime } from '@/utils/localDateTime';
 import { formatNumber } from '@/utils/weatherUnits';
@@ -29,7 +29,7 @@ export type HourlyChartProps = {
 /** A day's values with their axes, and a tooltip for the hour under the finger. */
 export function HourlyChart({ series, currentTime }: HourlyChartProps) {
   const { title, points, axis, unit } = series;
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useLayoutWidth();
   const { cursorX, gesture } = useChartCursor(`${title} cursor`);
   const selectedPoint =
     cursorX === undefined ? undefined : findNearestPoint(points, cursorX, width);
@@ -47,7 +47,7 @@ export function HourlyChart({ series, currentTime }: HourlyChartProps) {
           role="img"
           aria-label={describeSeries(series)}
           collapsable={false}
-          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          onLayout={onLayout}
           style={styles.plot}
         >
           <ChartPlot
