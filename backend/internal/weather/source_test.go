@@ -22,17 +22,6 @@ import (
 	"kinstay/internal/weather"
 )
 
-const validForecast = `{
-	"days": [{
-		"date": "2027-03-01", "condition": "snow", "minTemperature": -8.5, "maxTemperature": 0,
-		"precipitationProbability": 80, "uvIndex": 1.5, "sunrise": "2027-03-01T06:55", "sunset": "2027-03-01T18:04"
-	}],
-	"hours": [{
-		"time": "2027-03-01T07:00", "condition": "cloudy", "isNight": false,
-		"temperature": -6.2, "precipitation": 0, "windSpeed": 14, "humidity": 81
-	}]
-}`
-
 var sourceLocation = weather.Location{Latitude: 44.97, Longitude: -79.31, Timezone: lo.Must(property.LoadTimezone("America/Toronto"))}
 
 // startSource returns the production source for a local server that answers with handler.
@@ -59,12 +48,12 @@ func useSource(source weather.ForecastSource) testutil.Option {
 
 func TestSourceResponseReachesAMemberUnchanged(t *testing.T) {
 	t.Parallel()
-	source := startSource(t, testutil.WaitTimeout, createHandler(http.StatusOK, validForecast))
+	source := startSource(t, testutil.WaitTimeout, createHandler(http.StatusOK, weather.ValidForecastJSON))
 	group := startGroupWithLocation(t, useSource(source))
 
 	fetched, cached := getWeather(group), getWeather(group)
 
-	require.JSONEq(t, validForecast, string(lo.Must(json.Marshal(fetched.Forecast))))
+	require.JSONEq(t, weather.ValidForecastJSON, string(lo.Must(json.Marshal(fetched.Forecast))))
 	require.Equal(t, fetched, cached)
 }
 
@@ -74,7 +63,7 @@ func TestSourceAddsTheLocationToTheConfiguredQuery(t *testing.T) {
 
 	_, err := fetchForecast(t, func(response http.ResponseWriter, request *http.Request) {
 		queries <- request.URL.Query()
-		_, _ = io.WriteString(response, validForecast)
+		_, _ = io.WriteString(response, weather.ValidForecastJSON)
 	})
 
 	require.NoError(t, err)
@@ -104,16 +93,18 @@ func TestSourceAcceptsTheHourThatDSTRepeats(t *testing.T) {
 
 func TestSourceFailsOnAnErrorStatus(t *testing.T) {
 	t.Parallel()
-	_, err := fetchForecast(t, createHandler(http.StatusBadGateway, validForecast))
+	_, err := fetchForecast(t, createHandler(http.StatusBadGateway, weather.ValidForecastJSON))
 
 	require.ErrorContains(t, err, "response status is 502")
 }
 
 func TestSourceNamesTheFaultInAnInvalidResponse(t *testing.T) {
 	t.Parallel()
-	replaceText := func(oldText, newText string) string { return strings.Replace(validForecast, oldText, newText, 1) }
+	replaceText := func(oldText, newText string) string {
+		return strings.Replace(weather.ValidForecastJSON, oldText, newText, 1)
+	}
 	cases := map[string]struct{ body, expected string }{
-		"truncated JSON":    {validForecast[:40], "unexpected end of JSON input"},
+		"truncated JSON":    {weather.ValidForecastJSON[:40], "unexpected end of JSON input"},
 		"HTML":              {"<html>Sign in</html>", "invalid character '<'"},
 		"null":              {"null", "not nullable"},
 		"no days":           {`{"days": [], "hours": []}`, "/days: minimum number of items"},
@@ -125,7 +116,7 @@ func TestSourceNamesTheFaultInAnInvalidResponse(t *testing.T) {
 		"misspelled field":  {replaceText("windSpeed", "windspeed"), `"windspeed" is unsupported`},
 		"repeated day":      {replaceText(`"days": [`, `"days": [{"date": "2027-03-01"},`), "/days/1/date"},
 		"unordered hours":   {replaceText(`"hours": [`, `"hours": [{"time": "2027-03-01T08:00"},`), "ascending order"},
-		"oversized":         {validForecast + strings.Repeat(" ", 1<<20), "exceeds 1048576 bytes"},
+		"oversized":         {weather.ValidForecastJSON + strings.Repeat(" ", 1<<20), "exceeds 1048576 bytes"},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
